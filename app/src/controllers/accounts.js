@@ -1,0 +1,66 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { readEndedTokens, useSession, writeEndedTokens } from '../repository/session';
+import { deviceStorage } from '../repository/storage';
+import { api } from './client';
+import { beginSession, endSession, updateSessionUser } from './session';
+
+export { useUnsentCount } from './outbox';
+
+const CONFIG = 'config';
+
+const fetchConfig = async () => {
+  try {
+    const config = await api.get('/config');
+    deviceStorage.cache.set(CONFIG, config);
+    return config;
+  } catch (error) {
+    return (await deviceStorage.cache.get(CONFIG)) ?? Promise.reject(error);
+  }
+};
+
+/** What this server offers, such as its ways to sign in and to pay. Needs no session. */
+export const useConfig = () =>
+  useQuery({ queryKey: [CONFIG], queryFn: fetchConfig, staleTime: 600_000, meta: { isPublic: true, modules: [] } });
+
+/** Takes `{phone, country}` or `{email}`. */
+export const useRequestCode = () => useMutation({ mutationFn: (address) => api.post('/auth/request-code', address) });
+
+/** Takes the same and `code`. Signs in, and resolves to the user. */
+export const useVerifyCode = () =>
+  useMutation({
+    mutationFn: async (attempt) => {
+      const { user, token } = await api.post('/auth/verify', attempt);
+      await beginSession({ user, token });
+      return user;
+    },
+  });
+
+export const useUpdateMe = () =>
+  useMutation({ mutationFn: (changes) => api.patch('/me', changes), onSuccess: updateSessionUser });
+
+/** Fetches the user again, as after gaining a role. The cached one stands if that fails. */
+export const refreshMe = () =>
+  api
+    .get('/me')
+    .then(updateSessionUser)
+    .catch(() => {});
+
+/** Ends on the server the sessions that were signed out of on this phone, perhaps while offline. */
+export const revokeEndedSessions = async () => {
+  for (const token of await readEndedTokens()) {
+    const error = await api.post('/auth/sign-out', {}, { token }).then(
+      () => null,
+      (failure) => failure,
+    );
+    if (error && error.status !== 401) return;
+    await writeEndedTokens((await readEndedTokens()).filter((other) => other !== token));
+  }
+};
+
+/** Signs out at once, even offline, and wipes the user's things. Warn first if `useUnsentCount()` is above zero. */
+export const signOut = async () => {
+  const { token } = useSession.getState();
+  await endSession();
+  if (token) await writeEndedTokens([...(await readEndedTokens()), token]);
+  revokeEndedSessions();
+};

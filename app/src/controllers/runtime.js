@@ -1,0 +1,56 @@
+import { keepAppOffline } from '../helpers/offline-shell';
+import { useConnection } from '../repository/connection';
+import { loadDeviceSettings } from '../repository/device-settings';
+import { pruneMedia } from '../repository/files';
+import { useSession, watchSavedSession } from '../repository/session';
+import { refreshMe, revokeEndedSessions } from './accounts';
+import { onUnauthorized } from './client';
+import { watchConnection } from './connection';
+import { refresh, refreshAll } from './query-client';
+import { expireSession, onSession, restoreSession } from './session';
+import { socket } from './socket';
+import { LATER } from './startup';
+
+let starting;
+
+/** On the web a module may fail to arrive, so this runs again with each return of the connection. */
+const loadLaterModules = () => Promise.allSettled(LATER.map((load) => load()));
+
+const followChanges = () => {
+  let missedSome = false;
+  const stops = [
+    socket.on('changed', ({ module, id }) => refresh(module, id)),
+    socket.on('changed', ({ module }) => module === 'accounts' && refreshMe()),
+    socket.on('closed', () => (missedSome = true)),
+    socket.on('ready', () => missedSome && refreshAll()),
+  ];
+  refreshMe();
+  loadLaterModules();
+  return () => stops.forEach((stop) => stop());
+};
+
+const onBackOnline = () => {
+  revokeEndedSessions();
+  // A socket that is down refreshes everything when it returns.
+  const signedIn = useSession.getState().status === 'signedIn';
+  if (!signedIn || socket.isReady()) refreshAll();
+  if (signedIn) loadLaterModules();
+};
+
+const start = async () => {
+  watchConnection();
+  onUnauthorized(expireSession);
+  socket.on('unauthorized', expireSession);
+  onSession(followChanges);
+  useConnection.subscribe((now, before) => now.online && !before.online && onBackOnline());
+  watchSavedSession(restoreSession);
+  await loadDeviceSettings();
+  await restoreSession();
+  revokeEndedSessions();
+  keepAppOffline();
+  pruneMedia();
+  if (useSession.getState().status === 'signedIn') await loadLaterModules();
+};
+
+/** Starts everything that runs behind the screens, once. Background tasks call it too. */
+export const startRuntime = () => (starting ??= start());

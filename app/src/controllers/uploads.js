@@ -1,0 +1,36 @@
+import { ApiError } from '../helpers/api-error';
+import { newId } from '../helpers/ids';
+import { createLimiter } from '../helpers/limiter';
+import { formPart } from '../repository/file-shelves';
+import { dropKeptFile, isKeptFile, keepAsMedia, keepFile, keptFileUri } from '../repository/files';
+import { transfer } from './transfer';
+
+// More at once on a thin link would only starve messages.
+const twoAtOnce = createLimiter(2);
+
+/** Sends a picked, recorded or kept file now, and resolves to `{id, url}`. To survive going offline, queue it instead. */
+export const upload = ({ uri, purpose, id = newId() }, { signal, onProgress } = {}) =>
+  twoAtOnce(async () => {
+    const source = isKeptFile(uri) ? await keptFileUri(uri) : uri;
+    const part = source && (await formPart(source));
+    if (!part) throw new ApiError({ code: 'file_gone', permanent: true });
+    const data = new FormData();
+    data.append('purpose', purpose);
+    data.append('id', id);
+    data.append('file', part);
+    const headers = { 'Content-Type': 'multipart/form-data' };
+    return transfer({ method: 'post', url: '/media', data, headers, signal, onProgress });
+  });
+
+/** How the outbox handles the files of its items. */
+export const queuedFiles = {
+  keep: keepFile,
+  upload,
+  release: async ({ uri, url, purpose }) => {
+    try {
+      if (url && purpose !== 'public') await keepAsMedia(uri, url);
+    } finally {
+      await dropKeptFile(uri);
+    }
+  },
+};
