@@ -1,6 +1,6 @@
 import { createEmitter } from '../helpers/emitter';
 import { newId } from '../helpers/ids';
-import { SERVER_ORIGIN } from '../helpers/server-address';
+import { SERVER_URL } from '../helpers/settings';
 import { setOnline } from '../repository/connection';
 import { setDeviceSettings, useDeviceSettings } from '../repository/device-settings';
 import { useSession } from '../repository/session';
@@ -11,13 +11,14 @@ const events = createEmitter();
 
 const noteServerTime = (serverTime) => {
   const clockLagMs = serverTime - Date.now();
-  if (Math.abs(clockLagMs - useDeviceSettings.getState().clockLagMs) > LAG_WORTH_SAVING_MS) setDeviceSettings({ clockLagMs });
+  if (Math.abs(clockLagMs - useDeviceSettings.getState().clockLagMs) > LAG_WORTH_SAVING_MS)
+    setDeviceSettings({ clockLagMs });
 };
 
 export const onUnauthorized = (listener) => events.on('unauthorized', listener);
 
 export const api = createClient({
-  baseURL: SERVER_ORIGIN,
+  baseURL: SERVER_URL,
   getToken: () => useSession.getState().token,
   newId,
   onReach: setOnline,

@@ -26,6 +26,7 @@ export const useMediaUri = (url, { isPrivate = false, enabled = true } = {}) => 
     enabled: needsLookUp,
     staleTime: ({ state }) => (state.data ? Infinity : 0),
   });
-  if (!needsLookUp) return { uri: isPath ? serverUrl(url) : (url ?? null), isLoading: false, error: null, retry: refetch };
+  if (!needsLookUp)
+    return { uri: isPath ? serverUrl(url) : (url ?? null), isLoading: false, error: null, retry: refetch };
   return { uri: data ?? null, isLoading: isFetching && !data, error, retry: refetch };
 };

@@ -22,7 +22,10 @@ export const createAgeKeeper = ({ clock, getClockLag, isAwake }) => {
       const jump = last.now - before.now - (last.elapsed - before.elapsed);
       const mayBeSleep = jump > 0 && !(before.awake && last.awake);
       if (Math.abs(jump) < SMALLEST_JUMP_MS || mayBeSleep) return null;
-      return ({ queuedAt, clockLagMs }) => ({ queuedAt: queuedAt + jump, clockLagMs: Math.min(clockLagMs, clockLagMs - jump) });
+      return ({ queuedAt, clockLagMs }) => ({
+        queuedAt: queuedAt + jump,
+        clockLagMs: Math.min(clockLagMs, clockLagMs - jump),
+      });
     },
   };
 };

@@ -161,7 +161,9 @@ export const createOutbox = ({
 
   const store = async (draft) => {
     await followClock();
-    const kept = await Promise.all(draft.files.map(async (file) => ({ ...file, id: newId(), uri: await files.keep(file.uri) })));
+    const kept = await Promise.all(
+      draft.files.map(async (file) => ({ ...file, id: newId(), uri: await files.keep(file.uri) })),
+    );
     const payload = swapUris(draft.payload, new Map(draft.files.map(({ uri }, at) => [uri, kept[at].uri])));
     const item = { ...draft, ...age.stamp(), payload, files: kept };
     return (await mergeIntoLast(item)) ?? stored.change(item.id, (same) => same ?? item);
@@ -170,7 +172,17 @@ export const createOutbox = ({
   /** Shows the item at once and resolves when it is safely stored. If it cannot be, rejects and keeps nothing. */
   const enqueue = async ({ id = newId(), kind, lane = id, payload, files: attached = [], patient = false }) => {
     lastOrder = Math.max(lastOrder + 1, (shown.at(-1)?.order ?? 0) + 1);
-    const draft = { id, kind, lane, payload, files: attached, patient, order: lastOrder, status: 'sending', ...age.stamp() };
+    const draft = {
+      id,
+      kind,
+      lane,
+      payload,
+      files: attached,
+      patient,
+      order: lastOrder,
+      status: 'sending',
+      ...age.stamp(),
+    };
     passing.set(id, draft);
     publish();
     try {

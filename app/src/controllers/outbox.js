@@ -44,7 +44,8 @@ export const useOutboxItems = (matches) => useOutboxState(useShallow(({ items })
 /** From 0 to 1 while an item's files go up. */
 export const useUploadProgress = (id) => useOutboxState(({ progress }) => progress[id] ?? 0);
 
-export const useUnsentCount = () => useOutboxState(({ items }) => items.filter(({ status }) => status !== 'sent').length);
+export const useUnsentCount = () =>
+  useOutboxState(({ items }) => items.filter(({ status }) => status !== 'sent').length);
 
 export const runOutbox = async (storage) => {
   const opened = createOutbox({
@@ -58,7 +59,9 @@ export const runOutbox = async (storage) => {
   });
   const stops = [
     opened.on('change', (items) => useOutboxState.setState(items.length ? { items } : EMPTY)),
-    opened.on('progress', (id, part) => useOutboxState.setState(({ progress }) => ({ progress: { ...progress, [id]: part } }))),
+    opened.on('progress', (id, part) =>
+      useOutboxState.setState(({ progress }) => ({ progress: { ...progress, [id]: part } })),
+    ),
     ...['change', 'sent', 'failed'].map((name) => opened.on(name, (...values) => events.emit(name, ...values))),
     socket.on('ready', opened.wake),
     useConnection.subscribe((now, before) => {

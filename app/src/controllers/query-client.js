@@ -19,7 +19,9 @@ export const queryClient = new QueryClient({
 });
 
 const firstPages = (data) =>
-  data?.pageParams ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) } : data;
+  data?.pageParams
+    ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
+    : data;
 
 /** Each query has its own key in the user's evictable cache, and is read only when a screen asks for it. */
 export const persister = createQueryPersister({
@@ -46,7 +48,10 @@ queryClient.getQueryCache().subscribe(({ query, action }) => {
 let gathering = null;
 
 const isAffected = ({ meta }, changes) =>
-  changes.some(({ modules, id }) => modules.some((module) => meta?.modules.includes(module)) && (!id || !meta.id || meta.id === id));
+  changes.some(
+    ({ modules, id }) =>
+      modules.some((module) => meta?.modules.includes(module)) && (!id || !meta.id || meta.id === id),
+  );
 
 /**
  * Refetches a module's queries that are on screen and marks the rest stale. Queries tied to another `id` are spared.

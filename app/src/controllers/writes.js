@@ -35,7 +35,13 @@ registerKind(KIND, { send, merge, settle: (result, { payload }) => refresh(paylo
  */
 export const queueWrite = ({ module, method = 'post', path, body, lane = path, files, merge, patient, meta }) => {
   const sent = method === 'post' ? { ...body, id: body?.id ?? newId() } : body;
-  return outbox.enqueue({ kind: KIND, lane, files, patient, payload: { module, method, path, body: sent, merge, meta } });
+  return outbox.enqueue({
+    kind: KIND,
+    lane,
+    files,
+    patient,
+    payload: { module, method, path, body: sent, merge, meta },
+  });
 };
 
 export const isWriteOf = (module) => (item) => item.kind === KIND && [item.payload.module].flat().includes(module);

@@ -6,7 +6,9 @@ export const keepAppOffline = async () => {
   const registration = await navigator.serviceWorker.register('/app/service-worker.js').catch(() => null);
   if (!registration) return;
   const { active } = await navigator.serviceWorker.ready;
-  new PerformanceObserver((loaded) => active.postMessage({ keep: loaded.getEntries().map(({ name }) => name) })).observe({
+  new PerformanceObserver((loaded) =>
+    active.postMessage({ keep: loaded.getEntries().map(({ name }) => name) }),
+  ).observe({
     type: 'resource',
     buffered: true,
   });

@@ -1,5 +1,3 @@
-import { defaultOrigin } from './default-origin';
+import { SERVER_URL } from './settings';
 
-export const SERVER_ORIGIN = (process.env.EXPO_PUBLIC_API_URL || defaultOrigin()).replace(/\/+$/, '');
-
-export const serverUrl = (path) => `${SERVER_ORIGIN}${path}`;
+export const serverUrl = (path) => `${SERVER_URL}${path}`;

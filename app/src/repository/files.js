@@ -5,7 +5,13 @@ import { keptShelf, mediaShelf } from './file-shelves';
 const LOCAL = 'local:';
 const MEDIA_BYTES = 100_000_000;
 // iOS picks a player by the file's ending.
-const ENDINGS = { 'audio/mp4': '.m4a', 'audio/x-m4a': '.m4a', 'audio/mpeg': '.mp3', 'video/mp4': '.mp4', 'application/pdf': '.pdf' };
+const ENDINGS = {
+  'audio/mp4': '.m4a',
+  'audio/x-m4a': '.m4a',
+  'audio/mpeg': '.mp3',
+  'video/mp4': '.mp4',
+  'application/pdf': '.pdf',
+};
 
 const keptName = (uri) => uri.slice(LOCAL.length);
 const mediaName = (url) => url.replace(/\W/g, '_');

@@ -126,7 +126,9 @@ export const createStorage = ({ backend, prefix, cacheBytes = 3_000_000, onFailu
         inTurn(async () => {
           const keys = await keysUnder(start + under);
           const values = await read(keys);
-          return keys.map((key, at) => [key.slice(start.length), values[at]]).filter(([, value]) => value !== undefined);
+          return keys
+            .map((key, at) => [key.slice(start.length), values[at]])
+            .filter(([, value]) => value !== undefined);
         }),
       /** Calls `listener(name)` when another browser tab changes a name that starts with `under`. */
       watch: (under, listener) =>

@@ -20,4 +20,5 @@ export const deviceStorage = open('device/');
 
 export const openUserStorage = (userId) => open(`${USERS}${userId}/`);
 
-export const wipeUserStorage = async () => keyValue.remove((await keyValue.keys()).filter((key) => key.startsWith(USERS)));
+export const wipeUserStorage = async () =>
+  keyValue.remove((await keyValue.keys()).filter((key) => key.startsWith(USERS)));

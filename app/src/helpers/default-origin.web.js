@@ -1,1 +1,0 @@
-export const defaultOrigin = () => window.location.origin;
