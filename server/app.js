@@ -1,0 +1,46 @@
+import compress from '@fastify/compress';
+import Fastify, { LogController } from 'fastify';
+import { CORE_LIMITS } from '../domain/limits/core.js';
+import { describeServer } from './core/http/about.js';
+import { guardRoutes } from './core/http/access.js';
+import { guardDemo } from './core/http/demo-guard.js';
+import { replyWithError } from './core/http/errors.js';
+import { readRequests } from './core/http/requests.js';
+import { serveWebApp } from './core/http/web-app.js';
+import { notFound } from './core/refusal.js';
+import { serveSocket } from './core/socket/endpoint.js';
+import { MODULES } from './modules/index.js';
+
+// Longer than a phone's pauses, because a new TLS handshake costs its owner several kilobytes.
+const KEEP_ALIVE_MS = 120_000;
+
+/** Builds the Fastify app on an open context. Listening is left to the caller. */
+export async function buildApp(ctx) {
+  const app = Fastify({
+    loggerInstance: ctx.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: CORE_LIMITS.bodyBytes,
+    trustProxy: ctx.config.trustedProxies,
+    keepAliveTimeout: KEEP_ALIVE_MS,
+    frameworkErrors: replyWithError,
+  });
+
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply));
+  if (ctx.log.isLevelEnabled('info')) {
+    app.addHook('onResponse', async (request, reply) => {
+      request.log.info({ req: request, res: reply, ms: Math.round(reply.elapsedTime) });
+    });
+  }
+  await readRequests(app);
+
+  await serveSocket(app, ctx);
+  if (ctx.config.isDemo) await guardDemo(app, ctx.config);
+  guardRoutes(app, ctx);
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await describeServer(app, ctx);
+  await serveWebApp(app);
+
+  for (const startModule of MODULES) await app.register(async (scope) => startModule(scope, ctx));
+  return app;
+}

@@ -1,0 +1,59 @@
+import path from 'node:path';
+import envSchema from 'env-schema';
+import { StartupError } from './startup-error.js';
+
+const matching = (pattern) => ({ type: 'string', pattern });
+
+const ENVIRONMENT = {
+  type: 'object',
+  properties: {
+    PORT: { type: 'integer', minimum: 0, maximum: 65535 },
+    HOST: { type: 'string', default: '0.0.0.0' },
+    DATA_DIR: { type: 'string', default: '.data' },
+    PUBLIC_URL: matching('^https?://[^/]+/?$'),
+    TRUSTED_PROXIES: { type: 'string' },
+    DATABASE_URL: matching('^postgres(ql)?://'),
+    DATABASE_POOL: { type: 'integer', minimum: 1, maximum: 500, default: 16 },
+    SMTP_URL: matching('^smtps?://'),
+    MAIL_FROM: { type: 'string' },
+    SMPP_URL: matching('^s?smpp://'),
+    SMS_FROM: { type: 'string', maxLength: 15 },
+    CODES_PER_DAY: { type: 'integer', minimum: 1, default: 10_000 },
+    LOG_LEVEL: { type: 'string', enum: ['silent', 'error', 'warn', 'info', 'debug'] },
+    RATE_LIMITS: { type: 'string', enum: ['on', 'off'], default: 'on' },
+  },
+};
+
+function readEnvironment(env) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+  try {
+    return envSchema({ schema: ENVIRONMENT, data: given, env: false });
+  } catch (error) {
+    throw new StartupError(`A setting is not valid: ${error.message.replaceAll('env/', '')}`);
+  }
+}
+
+/** `mode` is `demo`, `serve`, or `command` for a one-off command that opens the data without listening. */
+export function loadConfig({ mode, port, dataDir, lan = false }, env = process.env) {
+  const settings = readEnvironment(env);
+  const isDemo = mode === 'demo';
+  if (settings.RATE_LIMITS === 'off' && mode === 'serve') {
+    throw new StartupError('RATE_LIMITS=off is for benchmarks, and only `demo` accepts it.');
+  }
+  return {
+    mode,
+    isDemo,
+    isLoopbackOnly: isDemo && !lan,
+    port: port ?? settings.PORT,
+    host: isDemo ? (lan ? '0.0.0.0' : '127.0.0.1') : settings.HOST,
+    dataDir: path.resolve(dataDir ?? settings.DATA_DIR),
+    publicUrl: settings.PUBLIC_URL?.replace(/\/$/, ''),
+    trustedProxies: isDemo ? undefined : settings.TRUSTED_PROXIES,
+    database: { url: settings.DATABASE_URL, poolSize: settings.DATABASE_POOL },
+    mail: { url: settings.SMTP_URL, from: settings.MAIL_FROM },
+    sms: { url: settings.SMPP_URL, from: settings.SMS_FROM },
+    codesPerDay: settings.CODES_PER_DAY,
+    logLevel: settings.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn'),
+    hasRateLimits: settings.RATE_LIMITS === 'on',
+  };
+}

@@ -1,0 +1,42 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { StartupError } from '../startup-error.js';
+import { startEmbedded } from './embedded.js';
+
+const { INT8, NUMERIC, DATE } = pg.types.builtins;
+
+// Money and counts stay below 2^53, and a plain date must not pass through a time zone.
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(DATE, String);
+
+const WAIT_FOR_CONNECTION_MS = 60_000;
+
+export async function openDatabase({ url, poolSize }, { folder, log }) {
+  const embedded = url ? undefined : await startEmbedded(folder);
+  const pool = new pg.Pool({
+    types,
+    connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS,
+    ...(embedded?.poolOptions ?? { connectionString: url, max: poolSize, options: '-c timezone=UTC -c jit=off' }),
+  });
+  const reportLoss = (error) => log.warn({ err: error }, 'A database connection was lost');
+  pool.on('error', reportLoss);
+  // A connection that drops while it is checked out would otherwise end the process.
+  pool.on('connect', (client) => client.on('error', reportLoss));
+
+  const close = async () => {
+    await pool.end();
+    await embedded?.stop();
+  };
+  await pool.query('SELECT 1').catch(async (error) => {
+    await close();
+    throw new StartupError(`The database cannot be reached: ${error.message || error.code}`);
+  });
+
+  const db = new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, pool, isEmbedded: !url, close };
+}
