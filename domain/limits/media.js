@@ -1,0 +1,11 @@
+const MB = 1024 * 1024;
+
+export const MEDIA_LIMITS = {
+  uploadBytes: 25 * MB,
+  picturePixels: 120_000_000,
+  pictureSide: 1280,
+  // A moderator must be able to read the small print.
+  credentialSide: 2400,
+  thumbnailSide: 320,
+  uploadsPerUser: { name: 'uploads', points: 600, seconds: 3600 },
+};

@@ -1,0 +1,1 @@
+export const REPORT_REASONS = ['false_info', 'abuse', 'bullying', 'spam', 'other'];

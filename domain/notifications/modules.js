@@ -1,0 +1,1 @@
+export const NOTIFICATION_MODULES = ['chat', 'market', 'services', 'communities', 'farms', 'feed', 'fireplace'];

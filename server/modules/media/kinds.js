@@ -1,0 +1,17 @@
+import { readFile } from 'node:fs/promises';
+import { preparePicture } from './pictures.js';
+
+const keepAs =
+  (contentType) =>
+  async ({ file }) => ({ content: await readFile(file), contentType });
+
+export const PURPOSES = ['public', 'chat', 'credential'];
+
+/** What may be uploaded, by its real type. `prepare` gives `{ content, contentType, thumbnail?, details? }`. */
+const KINDS = [
+  { kind: 'picture', types: /^image\/(jpeg|png|webp|gif|avif|hei[cf])$/, purposes: PURPOSES, prepare: preparePicture },
+  { kind: 'document', types: /^application\/pdf$/, purposes: ['credential'], prepare: keepAs('application/pdf') },
+];
+
+export const findKind = (contentType, purpose) =>
+  KINDS.find(({ types, purposes }) => types.test(contentType) && purposes.includes(purpose));

@@ -1,0 +1,12 @@
+import { followAccounts } from '../accounts/lifecycle.js';
+import { reportedUsers } from './accounts.js';
+import { addRoutes } from './routes.js';
+import { registerTarget } from './targets.js';
+
+export default function moderation(app, ctx) {
+  registerTarget(ctx, 'user', reportedUsers);
+  followAccounts(ctx, 'reports', {
+    exported: (ctx, user) => ctx.db.selectFrom('reports').selectAll().where('reporterId', '=', user.id).execute(),
+  });
+  addRoutes(app, ctx);
+}
