@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { StartupError } from '../startup-error.js';
@@ -26,6 +27,8 @@ export async function openDatabase({ url, poolSize }, { folder, log }) {
   pool.on('connect', (client) => client.on('error', reportLoss));
 
   const close = async () => {
+    // Ending the pool would leave queries that are still waiting for a connection unanswered for ever.
+    while (pool.waitingCount > 0) await pause(10);
     await pool.end();
     await embedded?.stop();
   };
