@@ -30,19 +30,33 @@ test('a pin has its nearest town, and none at sea', async () => {
 });
 
 test('imported markets are searched and named, and importing again moves them', async () => {
-  await importPlaces('Nos marchés\n\nNom;Latitude;Longitude\nGikomba Market;-1,2;36,8\nMarché Sandaga;14°40′12″N;17.437 W\n');
+  await importPlaces(
+    'Nos marchés\n\nNom;Latitude;Longitude\nGikomba Market;-1,2;36,8\nMarché Sandaga;14°40′12″N;17.437 W\n',
+  );
   assert.equal(await importPlaces('name,lat,lng,town\nMuthurwa,-1.2866,36.8333,Nairobi\n'), 'Places imported: 1.');
   await importPlaces('name,lat,lng,town\nMUTHURWA,-1.287,36.834,Nairobi\n');
 
   const { items } = await user.get('/places?q=muthurwa nai');
-  assert.deepEqual(items.map(({ lat, area }) => [lat, area]), [[-1.287, 'Nairobi']]);
+  assert.deepEqual(
+    items.map(({ lat, area }) => [lat, area]),
+    [[-1.287, 'Nairobi']],
+  );
   const [sandaga] = (await user.get('/places?q=sandaga&country=SN')).items;
   assert.deepEqual([sandaga.lat.toFixed(2), sandaga.lng], ['14.67', -17.437]);
   assert.equal((await namesAt('/places/nearby?lat=-1.2&lng=36.8'))[0], 'Gikomba Market');
 });
 
 test('a bad row names its line and cause, and nothing is imported', async () => {
-  const rows = ['name,lat,lng,country', 'Toi Market,-1.3,36.78,Kenya', 'Swapped,36.8,-1.28,KE', 'Blank,,36.8,KE', 'Split,-1,3,36,8'];
-  await assert.rejects(importPlaces(rows.join('\n')), /Line 3: .*swapped.*\nLine 4: .*latitude.*\nLine 5: .*more cells/);
+  const rows = [
+    'name,lat,lng,country',
+    'Toi Market,-1.3,36.78,Kenya',
+    'Swapped,36.8,-1.28,KE',
+    'Blank,,36.8,KE',
+    'Split,-1,3,36,8',
+  ];
+  await assert.rejects(
+    importPlaces(rows.join('\n')),
+    /Line 3: .*swapped.*\nLine 4: .*latitude.*\nLine 5: .*more cells/,
+  );
   assert.deepEqual(await namesAt('/places?q=toi market'), []);
 });

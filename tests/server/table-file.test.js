@@ -15,7 +15,11 @@ test('the same table is read however a spreadsheet saved it', async () => {
     'My prices, today\r\r ITEM \t Price\r Café\u00a0\t50\r ITEM \t Price',
     Buffer.from('\ufeffitem\tprice\r\nCafé\t50\r\n', 'utf16le'),
   ];
-  for (const save of saves) assert.deepEqual((await read(save)).map(({ values }) => values), [{ title: 'Café', price: '50' }]);
+  for (const save of saves)
+    assert.deepEqual(
+      (await read(save)).map(({ values }) => values),
+      [{ title: 'Café', price: '50' }],
+    );
 });
 
 test('a workbook is read from the sheet that has the columns, with its numbers and row numbers', async () => {

@@ -8,7 +8,8 @@ const cellXml = (value, column, row) => {
     ? `<c r="${address}"><v>${value}</v></c>`
     : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
 };
-const rowXml = (cells, index) => `<row r="${index + 1}">${cells.map((cell, column) => cellXml(cell, column, index + 1)).join('')}</row>`;
+const rowXml = (cells, index) =>
+  `<row r="${index + 1}">${cells.map((cell, column) => cellXml(cell, column, index + 1)).join('')}</row>`;
 
 /** The bytes of an XLSX file. Each sheet is a list of rows. */
 export function workbook(...sheets) {
@@ -18,7 +19,8 @@ export function workbook(...sheets) {
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((n) => `<Relationship Id="r${n}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${n}.xml"/>`)}</Relationships>`,
   };
   sheets.forEach((rows, index) => {
-    parts[`xl/worksheets/sheet${index + 1}.xml`] = `<worksheet><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`;
+    parts[`xl/worksheets/sheet${index + 1}.xml`] =
+      `<worksheet><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`;
   });
   return Buffer.from(zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)]))));
 }

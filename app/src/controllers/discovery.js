@@ -10,5 +10,8 @@ export const useNearbyStallPins = (pin, country) => {
     persist: false,
     placeholderData: keepPreviousData,
   });
-  return useMemo(() => data?.items.map(({ id, name, lat, lng }) => ({ id, label: name, icon: 'storefront', lat, lng })) ?? [], [data]);
+  return useMemo(
+    () => data?.items.map(({ id, name, lat, lng }) => ({ id, label: name, icon: 'storefront', lat, lng })) ?? [],
+    [data],
+  );
 };

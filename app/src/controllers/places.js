@@ -7,7 +7,12 @@ import { countriesAround, placesNear, searchPlaces, townsFrom } from '../../../d
 import { useResource } from './queries';
 
 // Inside the app on a phone; on the web each file is fetched when first needed, and kept by the browser.
-const bundled = (name, load) => ({ queryKey: ['bundled', name], queryFn: load, networkMode: 'always', staleTime: Infinity });
+const bundled = (name, load) => ({
+  queryKey: ['bundled', name],
+  queryFn: load,
+  networkMode: 'always',
+  staleTime: Infinity,
+});
 const loadedOnly = (results) => results.flatMap(({ data }) => data ?? []);
 const useBundled = (queries) => useQueries({ queries, combine: loadedOnly });
 
@@ -17,7 +22,9 @@ export const useOverview = () => useBundled([bundled('overview', async () => (aw
 /** The detailed tiles of these names, or null while any is missing. Open sea has no tile. */
 export const useTiles = (names) => {
   const wanted = names.filter((name) => TILE_LOADERS[name]);
-  const tiles = useBundled(wanted.map((name) => bundled(name, async () => ({ name, ...(await TILE_LOADERS[name]()).default }))));
+  const tiles = useBundled(
+    wanted.map((name) => bundled(name, async () => ({ name, ...(await TILE_LOADERS[name]()).default }))),
+  );
   return tiles.length === wanted.length ? tiles : null;
 };
 

@@ -19,7 +19,10 @@ export const currentPosition = async () => {
   // Under a market's iron roof the satellites may never answer, while the masts do.
   for (const kind of ['exact', 'rough'].filter((each) => allowed[each])) {
     try {
-      const fix = await GetLocation.getCurrentPosition({ enableHighAccuracy: kind === 'exact', timeout: WAIT_MS[kind] });
+      const fix = await GetLocation.getCurrentPosition({
+        enableHighAccuracy: kind === 'exact',
+        timeout: WAIT_MS[kind],
+      });
       return { lat: fix.latitude, lng: fix.longitude, accuracy: fix.accuracy };
     } catch (error) {
       if (error.code === 'UNAUTHORIZED') return { problem: 'refused' };

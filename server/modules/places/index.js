@@ -37,7 +37,11 @@ export default function placesModule(app, ctx) {
 
   app.get(
     '/places/nearby',
-    s.route({ summary: 'The places around a pin, nearest first', query: s.object({ lat: s.latitude, lng: s.longitude }), result: places }),
+    s.route({
+      summary: 'The places around a pin, nearest first',
+      query: s.object({ lat: s.latitude, lng: s.longitude }),
+      result: places,
+    }),
     async ({ query }) => ({ items: await findNearby(ctx, query), next: null }),
   );
 }

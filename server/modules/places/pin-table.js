@@ -15,7 +15,8 @@ const PIN_COLUMNS = {
   lng: ['longitude', 'lng', 'lon', 'long'],
   country: ['country', 'pays', 'nchi', 'país'],
 };
-const DEGREES = /^([+-]?)(\d{1,3}(?:[.,]\d+)?) ?(?:°(?: ?(\d\d?(?:[.,]\d+)?) ?['′’](?: ?(\d\d?(?:[.,]\d+)?) ?["″”])?)?)? ?([NSEWO]?)$/i;
+const DEGREES =
+  /^([+-]?)(\d{1,3}(?:[.,]\d+)?) ?(?:°(?: ?(\d\d?(?:[.,]\d+)?) ?['′’](?: ?(\d\d?(?:[.,]\d+)?) ?["″”])?)?)? ?([NSEWO]?)$/i;
 const FARTHEST_FROM_A_TOWN_KM = 400;
 const PROBLEMS_SHOWN = 20;
 
@@ -32,7 +33,10 @@ function readDegrees(value, hemispheres, max) {
 const countryNames = () =>
   new Map(
     COUNTRY_CODES.flatMap((code) =>
-      [code, ...LANGUAGE_CODES.map((language) => word(language, `countries.${code}`))].map((name) => [foldForSearch(name), code]),
+      [code, ...LANGUAGE_CODES.map((language) => word(language, `countries.${code}`))].map((name) => [
+        foldForSearch(name),
+        code,
+      ]),
     ),
   );
 
@@ -47,9 +51,13 @@ function readPin(values, countries) {
 
   const town = nearestTown(pin);
   const country = values.country ? countries.get(foldForSearch(String(values.country))) : town?.country;
-  if (!country) return values.country ? { error: 'place_country', params: { value: values.country } } : { error: 'place_far' };
-  const isInCountry = town?.country === country || townsOf(country).some((each) => distanceKm(pin, each) < FARTHEST_FROM_A_TOWN_KM);
-  return isInCountry ? { row: { ...values, name, ...pin, country, town: town?.name ?? '' } } : { error: 'place_outside', params: { country } };
+  if (!country)
+    return values.country ? { error: 'place_country', params: { value: values.country } } : { error: 'place_far' };
+  const isInCountry =
+    town?.country === country || townsOf(country).some((each) => distanceKm(pin, each) < FARTHEST_FROM_A_TOWN_KM);
+  return isInCountry
+    ? { row: { ...values, name, ...pin, country, town: town?.name ?? '' } }
+    : { error: 'place_outside', params: { country } };
 }
 
 /**
@@ -57,7 +65,10 @@ function readPin(values, countries) {
  * nearest. `columns` adds text columns, as for `readTable`. One bad row refuses the file, naming each line and cause.
  */
 export async function readPinTable(file, columns = {}) {
-  const { rows } = await readTableFile(file, { columns: { ...PIN_COLUMNS, ...columns }, required: ['name', 'lat', 'lng'] });
+  const { rows } = await readTableFile(file, {
+    columns: { ...PIN_COLUMNS, ...columns },
+    required: ['name', 'lat', 'lng'],
+  });
   const countries = countryNames();
   const read = rows.map(({ line, values, error }) => ({ line, ...(error ? { error } : readPin(values, countries)) }));
   const problems = read.filter(({ error }) => error);
@@ -65,6 +76,8 @@ export async function readPinTable(file, columns = {}) {
 
   const lines = problems
     .slice(0, PROBLEMS_SHOWN)
-    .map(({ line, error, params }) => word('en', 'map.importLine', { line, cause: word('en', `errors.${error}`, params) }));
+    .map(({ line, error, params }) =>
+      word('en', 'map.importLine', { line, cause: word('en', `errors.${error}`, params) }),
+    );
   throw badRequest('place_rows', { total: problems.length, lines: lines.join('\n') });
 }

@@ -12,7 +12,8 @@ const gridPath = (view) => {
   const step = scaleOf(view).points;
   // Counted from a fixed corner nearby, since the step changes a little with latitude.
   const origin = toScreen(view, { x: Math.floor(view.x * 1024) / 1024, y: Math.floor(view.y * 1024) / 1024 });
-  const lines = (start, length, draw) => Array.from({ length: length / step + 2 }, (_, index) => draw((start % step) + index * step));
+  const lines = (start, length, draw) =>
+    Array.from({ length: length / step + 2 }, (_, index) => draw((start % step) + index * step));
   return [
     ...lines(origin.x, view.width, (x) => `M${x} 0V${view.height}`),
     ...lines(origin.y, view.height, (y) => `M0 ${y}H${view.width}`),

@@ -26,7 +26,9 @@ const LocationField = ({ value, onChange, country, label, error, hint, withLandm
             start={<Icon name="checkmark-circle" color="success" />}
             title={t('map.pinSet')}
             subtitle={describePin(pin, nearest)}
-            end={<Button small variant="text" title={t('map.movePin')} onPress={choose} className="-me-3 max-w-[45%]" />}
+            end={
+              <Button small variant="text" title={t('map.movePin')} onPress={choose} className="-me-3 max-w-[45%]" />
+            }
             className="rounded-field border border-field-border bg-field"
           />
         ) : (

@@ -31,7 +31,8 @@ const MapView = ({ ref, height, centre, zoom = ZOOMS.town, markers = [], line, p
   const [size, setSize] = useState(null);
   // Until someone moves the map, it follows its props.
   const [chosen, setChosen] = useState(null);
-  const camera = chosen ?? (centre ? cameraAt(centre, zoom) : size && cameraFitting(markers.length ? markers : ALL_OF_AFRICA, size));
+  const camera =
+    chosen ?? (centre ? cameraAt(centre, zoom) : size && cameraFitting(markers.length ? markers : ALL_OF_AFRICA, size));
   const view = size && { ...camera, ...size };
 
   const move = useLatest((step) => setChosen((last) => moved(last ?? camera, step)));
@@ -61,22 +62,49 @@ const MapView = ({ ref, height, centre, zoom = ZOOMS.town, markers = [], line, p
       aria-label={t('map.label')}
       className={clsx('select-none overflow-hidden', height ? 'rounded-card' : 'flex-1')}
       style={{ height, direction: 'ltr' }}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize({ width: layout.width, height: layout.height })}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setSize({ width: layout.width, height: layout.height })
+      }
     >
       {view && (
         <>
-          <View testID="map-surface" pointerEvents="box-only" className="absolute inset-0" style={{ touchAction: 'none' }} {...gestures}>
+          <View
+            testID="map-surface"
+            pointerEvents="box-only"
+            className="absolute inset-0"
+            style={{ touchAction: 'none' }}
+            {...gestures}
+          >
             <Svg width={size.width} height={size.height}>
               <Ground view={view} />
               <PlaceLabels view={view} places={places} taken={shown.map(({ at }) => at)} />
-              {from && <Line x1={from.x} y1={from.y} x2={to.x} y2={to.y} stroke={colors.primary} strokeWidth={2.5} strokeDasharray="6 6" />}
+              {from && (
+                <Line
+                  x1={from.x}
+                  y1={from.y}
+                  x2={to.x}
+                  y2={to.y}
+                  stroke={colors.primary}
+                  strokeWidth={2.5}
+                  strokeDasharray="6 6"
+                />
+              )}
             </Svg>
           </View>
           {shown.map(({ id, ...marker }, index) => (
-            <Marker key={id} {...marker} named={marker.selected || !shown.slice(index + 1).some(({ at }) => crowds(at, marker.at))} />
+            <Marker
+              key={id}
+              {...marker}
+              named={marker.selected || !shown.slice(index + 1).some(({ at }) => crowds(at, marker.at))}
+            />
           ))}
           <View pointerEvents="none" className="absolute bottom-1 end-2 start-3 flex-row items-end justify-between">
-            <View accessible role="img" aria-label={t('map.scale', { distance: formatDistance(scale.km) })} className="pb-1">
+            <View
+              accessible
+              role="img"
+              aria-label={t('map.scale', { distance: formatDistance(scale.km) })}
+              className="pb-1"
+            >
               <Text variant="meta" color="heading">
                 {formatDistance(scale.km)}
               </Text>
@@ -87,8 +115,18 @@ const MapView = ({ ref, height, centre, zoom = ZOOMS.town, markers = [], line, p
             </Text>
           </View>
           <View className="absolute end-2 top-2 rounded-full border border-field-border bg-surface">
-            <IconButton icon="add" label={t('map.zoomIn')} disabled={camera.zoom >= ZOOMS.max} onPress={() => move({ zoomBy: 1 })} />
-            <IconButton icon="remove" label={t('map.zoomOut')} disabled={camera.zoom <= ZOOMS.min} onPress={() => move({ zoomBy: -1 })} />
+            <IconButton
+              icon="add"
+              label={t('map.zoomIn')}
+              disabled={camera.zoom >= ZOOMS.max}
+              onPress={() => move({ zoomBy: 1 })}
+            />
+            <IconButton
+              icon="remove"
+              label={t('map.zoomOut')}
+              disabled={camera.zoom <= ZOOMS.min}
+              onPress={() => move({ zoomBy: -1 })}
+            />
           </View>
         </>
       )}

@@ -14,8 +14,18 @@ const Marker = ({ at, label, icon = 'location', selected, named, onPress }) => {
       className="absolute start-0 top-0 items-center"
       style={{ width: WIDTH, transform: [{ translateX: at.x - WIDTH / 2 }, { translateY: at.y - TARGET / 2 }] }}
     >
-      <Target role={onPress ? 'button' : 'img'} aria-label={label} onPress={onPress} className="h-11 w-11 items-center justify-center">
-        <View className={clsx('items-center justify-center rounded-full border-2', selected ? 'h-9 w-9 border-surface bg-primary' : 'h-7 w-7 border-primary bg-surface')}>
+      <Target
+        role={onPress ? 'button' : 'img'}
+        aria-label={label}
+        onPress={onPress}
+        className="h-11 w-11 items-center justify-center"
+      >
+        <View
+          className={clsx(
+            'items-center justify-center rounded-full border-2',
+            selected ? 'h-9 w-9 border-surface bg-primary' : 'h-7 w-7 border-primary bg-surface',
+          )}
+        >
           <Icon name={icon} size={selected ? 18 : 14} color={selected ? 'onPrimary' : 'primary'} />
         </View>
       </Target>

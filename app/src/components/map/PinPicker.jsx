@@ -68,11 +68,29 @@ const PinPicker = ({ value, country, problem, onPick, onClose }) => {
         <SearchField placeholder={t('map.search')} value={search} onChangeText={setSearch} />
       </View>
       <View className="flex-1">
-        <MapView ref={map} centre={start} zoom={value ? ZOOMS.street : ZOOMS.town} markers={stalls} places={places} onCentreChange={setPin}>
-          <View pointerEvents="none" className="absolute inset-0 items-center justify-center" style={{ paddingBottom: PIN_SIZE }}>
+        <MapView
+          ref={map}
+          centre={start}
+          zoom={value ? ZOOMS.street : ZOOMS.town}
+          markers={stalls}
+          places={places}
+          onCentreChange={setPin}
+        >
+          <View
+            pointerEvents="none"
+            className="absolute inset-0 items-center justify-center"
+            style={{ paddingBottom: PIN_SIZE }}
+          >
             <Icon name="location" size={PIN_SIZE} color="error" />
           </View>
-          <IconButton icon="locate" variant="primary" label={t('map.useMyPosition')} disabled={locating} onPress={goToPhone} className="absolute bottom-7 end-2" />
+          <IconButton
+            icon="locate"
+            variant="primary"
+            label={t('map.useMyPosition')}
+            disabled={locating}
+            onPress={goToPhone}
+            className="absolute bottom-7 end-2"
+          />
         </MapView>
         {Boolean(search) && <PlaceResults text={search} country={country} onPick={goToPlace} />}
       </View>

@@ -23,7 +23,13 @@ const PlaceLabels = ({ view, places, taken }) => {
     return (
       <G key={key} transform={`translate(${at.x} ${at.y})`}>
         <Circle r={isLarge ? 3 : 2} fill={colors.secondary} />
-        <Text y={16} textAnchor="middle" fontSize={TYPE.meta.fontSize} fill={colors.body} {...FONTS[isLarge ? 'bold' : 'regular']}>
+        <Text
+          y={16}
+          textAnchor="middle"
+          fontSize={TYPE.meta.fontSize}
+          fill={colors.body}
+          {...FONTS[isLarge ? 'bold' : 'regular']}
+        >
           {name}
         </Text>
       </G>

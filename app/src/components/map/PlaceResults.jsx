@@ -11,7 +11,14 @@ const PlaceResults = ({ text, country, onPick }) => {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" className="absolute inset-0 bg-surface">
       {places.map((place) => (
-        <Row key={place.id} icon="location-outline" title={place.name} subtitle={place.area} end={null} onPress={() => onPick(place)} />
+        <Row
+          key={place.id}
+          icon="location-outline"
+          title={place.name}
+          subtitle={place.area}
+          end={null}
+          onPress={() => onPick(place)}
+        />
       ))}
       {!places.length && <EmptyState icon="map-outline" message={t('map.noPlace')} />}
     </ScrollView>

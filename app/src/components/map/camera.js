@@ -35,7 +35,9 @@ export const moved = (camera, { dx = 0, dy = 0, zoomBy = 0 }) => ({
 /** The closest camera that shows all these pins. */
 export const cameraFitting = (pins, { width, height }) => {
   const points = pins.map(project);
-  const [across, down] = ['x', 'y'].map((axis) => [Math.min, Math.max].map((pick) => pick(...points.map((point) => point[axis]))));
+  const [across, down] = ['x', 'y'].map((axis) =>
+    [Math.min, Math.max].map((pick) => pick(...points.map((point) => point[axis]))),
+  );
   const zoomFor = ([from, to], room) => Math.log2(Math.max(room - FIT_MARGIN, 1) / TILE_POINTS / (to - from));
   return {
     x: (across[0] + across[1]) / 2,
@@ -47,7 +49,9 @@ export const cameraFitting = (pins, { width, height }) => {
 /** The names, `zoom-x-y`, of the tiles that a view touches. */
 export const tilesInView = (view, zoom) => {
   const span = (centre, points) => {
-    const [first, last] = [-1, 1].map((side) => Math.floor((centre + (side * points) / 2 / worldSize(view.zoom)) * 2 ** zoom));
+    const [first, last] = [-1, 1].map((side) =>
+      Math.floor((centre + (side * points) / 2 / worldSize(view.zoom)) * 2 ** zoom),
+    );
     return Array.from({ length: last - first + 1 }, (_, index) => first + index);
   };
   return span(view.x, view.width).flatMap((x) => span(view.y, view.height).map((y) => `${zoom}-${x}-${y}`));

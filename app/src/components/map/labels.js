@@ -7,7 +7,9 @@ const [LETTER_WIDTH, LINE_HEIGHT] = [7, 24];
 const FIRST_ZOOMS = [0, 5, 6, 7, 8];
 
 export const withPoints = (places) =>
-  places.map((place) => ({ ...place, point: project(place) })).sort((one, other) => (one.rank ?? 0) - (other.rank ?? 0));
+  places
+    .map((place) => ({ ...place, point: project(place) }))
+    .sort((one, other) => (one.rank ?? 0) - (other.rank ?? 0));
 
 /** The places to name, most important first, leaving out those that would overlap one another or a point in `taken`. */
 export const chooseLabels = (places, view, taken = []) => {
@@ -16,8 +18,10 @@ export const chooseLabels = (places, view, taken = []) => {
     if (view.zoom < FIRST_ZOOMS[rank] || boxes.length >= MOST_LABELS + taken.length) break;
     const at = toScreen(view, point);
     const width = name.length * LETTER_WIDTH + 12;
-    const overlaps = (box) => Math.abs(box.at.x - at.x) < (box.width + width) / 2 && Math.abs(box.at.y - at.y) < LINE_HEIGHT;
-    if (isInView(view, at) && !boxes.some(overlaps)) boxes.push({ name, rank, at, width, key: `${point.x} ${point.y}` });
+    const overlaps = (box) =>
+      Math.abs(box.at.x - at.x) < (box.width + width) / 2 && Math.abs(box.at.y - at.y) < LINE_HEIGHT;
+    if (isInView(view, at) && !boxes.some(overlaps))
+      boxes.push({ name, rank, at, width, key: `${point.x} ${point.y}` });
   }
   return boxes.slice(taken.length);
 };
