@@ -1,0 +1,35 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Header from './Header';
+import KeyboardRoom from './KeyboardRoom';
+import OfflineBanner from './OfflineBanner';
+import ProfileButton from './ProfileButton';
+
+/**
+ * The frame of every page. `scroll` pads and scrolls the content; `footer` stays at the foot, above the keyboard.
+ * `header` replaces the standard one (`null` for none), which takes `title`, `subtitle`, `actions` and `onBack`.
+ */
+const Screen = ({ header, scroll, footer, children, ...headerProps }) => {
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View className="flex-1 bg-surface" style={{ paddingTop: insets.top }}>
+      {header === undefined ? <Header start={isTab ? <ProfileButton /> : undefined} {...headerProps} /> : header}
+      <OfflineBanner />
+      <KeyboardRoom inset={isTab ? 0 : insets.bottom}>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-4 p-4">
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {Boolean(footer) && <View className="gap-2 border-t border-hairline px-4 py-3">{footer}</View>}
+      </KeyboardRoom>
+    </View>
+  );
+};
+
+export default Screen;

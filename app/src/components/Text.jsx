@@ -1,0 +1,21 @@
+import { Text as NativeText } from 'react-native';
+import { FONTS } from '../helpers/fonts';
+import { useColors } from '../helpers/theme';
+import { TYPE } from '../helpers/tokens';
+
+const INKS = { meta: 'secondary', body: 'body', title: 'heading', header: 'heading', heading: 'heading' };
+const HEADINGS = ['header', 'heading'];
+
+/** `variant` is a size of `TYPE`. `color` is a token's name, or any colour. */
+const Text = ({ variant = 'body', color = INKS[variant], bold = HEADINGS.includes(variant), style, ...props }) => {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      style={[TYPE[variant], bold ? FONTS.bold : FONTS.regular, { color: colors[color] ?? color }, style]}
+      {...props}
+    />
+  );
+};
+
+export default Text;

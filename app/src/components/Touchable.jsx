@@ -1,0 +1,15 @@
+import clsx from 'clsx';
+import { Pressable } from 'react-native';
+
+/** Anything that can be tapped: a button to screen readers, and dimmed while pressed. */
+const Touchable = ({ className, label, disabled, ...props }) => (
+  <Pressable
+    role="button"
+    aria-label={label}
+    disabled={disabled}
+    className={clsx('active:opacity-60', disabled && 'opacity-40', className)}
+    {...props}
+  />
+);
+
+export default Touchable;

@@ -1,0 +1,3 @@
+import 'moment/locale/fr';
+
+export default require.context('../../../../locales/fr', false, /\.json$/);

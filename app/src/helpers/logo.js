@@ -1,0 +1,1 @@
+export const LOGO = require('../../public/icon.png');

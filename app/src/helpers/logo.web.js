@@ -1,0 +1,2 @@
+/** The page's splash has already fetched it. */
+export const LOGO = { uri: '/app/icon.png' };

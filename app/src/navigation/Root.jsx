@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
+import CrashBoundary from '../components/CrashBoundary';
+import DialogHost from '../components/DialogHost';
+import Toast from '../components/Toast';
+import { useAppLanguage } from '../controllers/language';
+import { isRightToLeft } from '../helpers/i18n';
+import { watchIncomingLinks } from '../helpers/incoming-links';
+import { COLUMN_WIDTH } from '../helpers/tokens';
+import Splash from '../pages/onboarding/Splash';
+import { useSession } from '../repository/session';
+import Onboarding from './Onboarding';
+import SignedIn from './SignedIn';
+
+const Root = () => {
+  const status = useSession((session) => session.status);
+  const userId = useSession(({ user }) => user?.name && user.id);
+  const language = useAppLanguage();
+  useEffect(watchIncomingLinks, []);
+
+  if (status === 'loading' || !language) return <Splash />;
+  return (
+    <View className="flex-1 items-center bg-quiet" style={{ direction: isRightToLeft() ? 'rtl' : 'ltr' }}>
+      <View className="w-full flex-1 overflow-hidden bg-surface" style={{ maxWidth: COLUMN_WIDTH }}>
+        <CrashBoundary>{status === 'signedIn' && userId ? <SignedIn key={userId} /> : <Onboarding />}</CrashBoundary>
+        <DialogHost />
+        <FlashMessage position="top" MessageComponent={Toast} />
+      </View>
+    </View>
+  );
+};
+
+export default Root;

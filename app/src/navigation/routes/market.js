@@ -1,0 +1,8 @@
+export default [
+  {
+    name: 'Market',
+    path: 'market',
+    page: () => import('../../pages/EmptyTab'),
+    tab: { place: 2, icon: 'storefront', label: 'tabs.market' },
+  },
+];

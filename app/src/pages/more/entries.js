@@ -1,0 +1,7 @@
+// What More leads to. An entry is `{icon, label, route, params?, show?(me)}`, and `label` is a string's key.
+
+/** Places to go, as a grid. */
+export const TILES = [];
+
+/** Settings and the like, as rows. */
+export const ROWS = [];

@@ -1,0 +1,27 @@
+const { PALETTES, RADII } = require('./src/helpers/tokens');
+
+const kebab = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+const mapTokens = (tokens, toEntry) => Object.fromEntries(Object.entries(tokens).map(toEntry));
+const variables = (palette) => mapTokens(palette, ([name, colour]) => [`--${kebab(name)}`, colour]);
+
+module.exports = {
+  content: ['./App.js', './src/**/*.{js,jsx}'],
+  presets: [require('nativewind/preset')],
+  corePlugins: { preflight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      black: '#000000',
+      white: '#FFFFFF',
+      ...mapTokens(PALETTES.light, ([name]) => [kebab(name), `var(--${kebab(name)})`]),
+    },
+    extend: { borderRadius: mapTokens(RADII, ([name, radius]) => [name, `${radius}px`]) },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ':root': variables(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(PALETTES.dark) },
+      }),
+  ],
+};

@@ -1,0 +1,3 @@
+import { setLanguage } from '../../src/helpers/i18n';
+
+beforeAll(() => setLanguage('en'));
