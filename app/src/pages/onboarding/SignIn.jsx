@@ -32,10 +32,10 @@ const WAYS = {
 const SignIn = ({ navigation }) => {
   const { t, i18n } = useTranslation();
   const expired = useSession((session) => session.expired);
-  const { signInMethods = Object.keys(WAYS), sampleAccounts } = useConfig().data ?? {};
+  const { signInWith = Object.keys(WAYS), sampleAccounts } = useConfig().data ?? {};
   const requestCode = useRequestCode();
   const [preferred, setPreferred] = useState('phone');
-  const way = signInMethods.includes(preferred) ? preferred : WAYS[preferred].other;
+  const way = signInWith.includes(preferred) ? preferred : WAYS[preferred].other;
   const { other, rules, read } = WAYS[way];
 
   const form = useFormik({
@@ -83,7 +83,7 @@ const SignIn = ({ navigation }) => {
           onSubmitEditing={() => form.submitForm()}
         />
       )}
-      {signInMethods.includes(other) && (
+      {signInWith.includes(other) && (
         <Button small variant="text" title={t(`onboarding.use.${other}`)} onPress={switchWay} />
       )}
       {sampleAccounts?.length > 0 && <SampleAccounts accounts={sampleAccounts} />}
