@@ -27,5 +27,8 @@ export async function demo({ empty, ...options }) {
 }
 
 export async function serve(options) {
-  stopOnSignal(await startServer(loadConfig({ mode: 'serve', ...options })));
+  const config = loadConfig({ mode: 'serve', ...options });
+  const server = await startServer(config);
+  stopOnSignal(server);
+  server.ctx.log.info(`Ready at http://${config.host}:${server.port}`);
 }
