@@ -20,6 +20,8 @@ export const PALETTES = {
     onWarning: '#6B4A00',
     star: '#FFD700',
     liked: '#FF4444',
+    mapLand: '#F6F5EF',
+    mapWater: '#CFE3E8',
   },
   dark: {
     primary: '#8FD3D6',
@@ -41,6 +43,8 @@ export const PALETTES = {
     onWarning: '#FFE19A',
     star: '#FFD700',
     liked: '#FF4444',
+    mapLand: '#1B2325',
+    mapWater: '#0C2A30',
   },
 };
 
