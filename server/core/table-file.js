@@ -15,7 +15,8 @@ const LONGEST_HEADING = 80;
 const tidy = (cell = '') =>
   typeof cell === 'number'
     ? cell
-    : stripInvisible(cell)
+    : cell
+        .replace(/[^\u200d]+/g, stripInvisible) // the joiner holds emoji together
         .normalize('NFC')
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim()

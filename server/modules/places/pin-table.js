@@ -20,9 +20,10 @@ const DEGREES =
 const FARTHEST_FROM_A_TOWN_KM = 400;
 const PROBLEMS_SHOWN = 20;
 
-/** Reads `-1.28`, `-1,28`, `1.28 S` and `1°16'48"S`. */
+/** Reads `-1.28`, `-1,28`, `1.28 S`, a spreadsheet's `-1.28E+00`, and `1°16'48"S`. */
 function readDegrees(value, hemispheres, max) {
-  const [, sign, degrees, minutes = '0', seconds = '0', side] = tidyNumberText(value).match(DEGREES) ?? [];
+  const text = tidyNumberText(value).replace(/^-?\d\.\d+e[+-]\d+$/i, Number);
+  const [, sign, degrees, minutes = '0', seconds = '0', side] = text.match(DEGREES) ?? [];
   if (!degrees || (side && (sign || !hemispheres.includes(side.toUpperCase())))) return undefined;
   const [whole, sixtieths, rest] = [degrees, minutes, seconds].map((figures) => Number(figures.replace(',', '.')));
   const size = whole + sixtieths / 60 + rest / 3600;
