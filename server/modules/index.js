@@ -1,8 +1,9 @@
 import accounts from './accounts/index.js';
+import market from './market/index.js';
 import media from './media/index.js';
 import moderation from './moderation/index.js';
 import notifications from './notifications/index.js';
 import places from './places/index.js';
 
 // A module imports only those before it.
-export const MODULES = [media, accounts, places, notifications, moderation];
+export const MODULES = [media, accounts, places, notifications, moderation, market];

@@ -1,0 +1,21 @@
+export const MARKET_LIMITS = {
+  nameLength: 60,
+  aboutLength: 500,
+  paymentDetailsLength: 120,
+  deliveryRadiusKm: 200,
+  titleLength: 160,
+  unitLength: 24,
+  packSizeLength: 24,
+  descriptionLength: 1000,
+  photosPerProduct: 6,
+  stock: 1_000_000,
+  lowStock: 3,
+  productsPerStall: 3000,
+  // With the archived ones, which are never deleted.
+  productsEver: 10_000,
+  rowsPerRequest: 250,
+  priceListBytes: 1024 * 1024,
+  pastedLength: 100_000,
+  promotionDays: 7,
+  filesRead: { name: 'catalogue-files', points: 60, seconds: 3600 },
+};

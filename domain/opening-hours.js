@@ -1,0 +1,38 @@
+import { countryPack } from './countries.js';
+
+export const MINUTES_A_DAY = 24 * 60;
+/** Monday is 1, as in ISO 8601. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const clocks = new Map();
+const clockOf = (timeZone) => {
+  const fields = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' };
+  if (!clocks.has(timeZone)) {
+    clocks.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, hour12: false, ...fields }));
+  }
+  return clocks.get(timeZone);
+};
+
+/** The wall clock in a country: `{date: 'YYYY-MM-DD', weekday, minute}`, counting minutes from midnight. */
+export const localClock = (moment, country) => {
+  const shown = clockOf(countryPack(country).timeZone).format(new Date(moment));
+  const [month, day, year, hour, minute] = shown.match(/\d+/g).map(Number);
+  const date = new Date(Date.UTC(year, month - 1, day));
+  return { date: date.toISOString().slice(0, 10), weekday: date.getUTCDay() || 7, minute: (hour % 24) * 60 + minute };
+};
+
+/** `hours` is `{days, opens, closes}`. Closing at or before the opening time means closing on the next day. */
+export const isWithinHours = ({ days, opens, closes }, { weekday, minute }) => {
+  if (opens < closes) return days.includes(weekday) && minute >= opens && minute < closes;
+  return minute >= opens ? days.includes(weekday) : minute < closes && days.includes(weekday - 1 || 7);
+};
+
+/** A stall is open when its switch is on and, if it keeps hours, it is within them. */
+export const isOpenNow = ({ isOpen, hours, country }, now) =>
+  isOpen && (!hours || isWithinHours(hours, localClock(now, country)));
+
+export const arePricesCheckedToday = ({ pricesCheckedAt, country }, now) =>
+  Boolean(pricesCheckedAt) && localClock(pricesCheckedAt, country).date === localClock(now, country).date;
+
+export const formatMinute = (minute) =>
+  [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');

@@ -1,0 +1,17 @@
+import { followAccounts } from '../accounts/lifecycle.js';
+import { registerTarget } from '../moderation/targets.js';
+import { registerAlertKinds } from '../notifications/kinds.js';
+import { alertLowStock } from './low-stock.js';
+import { addProductRoutes, addStallRoutes } from './routes.js';
+import { reportedProducts, reportedStalls, sellerAccounts } from './takedowns.js';
+
+export default function market(app, ctx) {
+  followAccounts(ctx, 'market', sellerAccounts);
+  registerAlertKinds(ctx, 'market', ['low_stock']);
+  registerTarget(ctx, 'stall', reportedStalls);
+  registerTarget(ctx, 'product', reportedProducts);
+  ctx.jobs.every('minute', 'low-stock', alertLowStock);
+
+  addStallRoutes(app, ctx);
+  addProductRoutes(app, ctx);
+}
