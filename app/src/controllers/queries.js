@@ -1,19 +1,28 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { hashKey, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useContext, useEffect, useMemo } from 'react';
 import { api } from './client';
-import { isGone, persister, queryClient, refresh } from './query-client';
+import { isGone, persister, queryClient, refetchIfOutdated, refresh } from './query-client';
 
 export { queryClient, refresh };
 
 /** For `queryClient.setQueryData` and the like. A list's key has `'list'` after these. */
 export const queryKey = (module, path, params = {}) => [[module].flat()[0], path, params];
 
-const describe = (module, path, { id, persist = true, enabled = true, ...options }) => ({
-  meta: { modules: [module].flat(), id },
-  persister: persist ? persister.persisterFn : undefined,
-  enabled: enabled && !!path,
-  ...options,
-});
+/** Screens stay mounted under others and in other tabs, where refetching at each change would only spend data. */
+const useOptions = (key, module, { id, persist = true, enabled = true, ...options }) => {
+  const navigation = useContext(NavigationContext);
+  const hash = hashKey(key);
+  useEffect(() => navigation?.addListener('focus', () => refetchIfOutdated(JSON.parse(hash))), [navigation, hash]);
+  return {
+    queryKey: key,
+    meta: { modules: [module].flat(), id },
+    persister: persist ? persister.persisterFn : undefined,
+    enabled: enabled && !!key[1],
+    isOnScreen: () => navigation?.isFocused() ?? true,
+    ...options,
+  };
+};
 
 /** What is cached outranks a failure to refresh it, unless the server says that it is gone or forbidden. */
 const preferCached = (query) => {
@@ -28,9 +37,8 @@ const preferCached = (query) => {
 export const useResource = (module, path, { params, ...options } = {}) =>
   preferCached(
     useQuery({
-      queryKey: queryKey(module, path, params),
       queryFn: () => api.get(path, params),
-      ...describe(module, path, options),
+      ...useOptions(queryKey(module, path, params), module, options),
     }),
   );
 
@@ -44,11 +52,10 @@ const itemsOf = (data) => {
 export const useList = (module, path, { params, ...options } = {}) => {
   const query = preferCached(
     useInfiniteQuery({
-      queryKey: [...queryKey(module, path, params), 'list'],
       queryFn: ({ pageParam }) => api.get(path, { ...params, cursor: pageParam ?? undefined }),
       initialPageParam: null,
       getNextPageParam: (page) => page.next,
-      ...describe(module, path, options),
+      ...useOptions([...queryKey(module, path, params), 'list'], module, options),
     }),
   );
   const items = useMemo(() => itemsOf(query.data), [query.data]);

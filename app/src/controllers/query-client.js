@@ -45,6 +45,16 @@ queryClient.getQueryCache().subscribe(({ query, action }) => {
   if (action?.type === 'error' && isGone(action.error)) userStorage()?.cache.remove(`query-${query.queryHash}`);
 });
 
+const isOnScreen = (query) => query.observers.some(({ options }) => options.isOnScreen?.() ?? true);
+
+const refetchWhere = async (predicate) => {
+  const shown = { type: 'active', predicate: (query) => predicate(query) && isOnScreen(query) };
+  // A first load that is under way may have been answered before the change, and refetching would let it stand.
+  await queryClient.cancelQueries(shown);
+  await queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  await queryClient.refetchQueries(shown);
+};
+
 let gathering = null;
 
 const isAffected = ({ meta }, changes) =>
@@ -70,15 +80,12 @@ export const refresh = (module, id) => {
   return gathering.done;
 };
 
-const refetchWhere = async (predicate) => {
-  // A first load that is under way may have been answered before the change, and invalidating would let it stand.
-  await queryClient.cancelQueries({ predicate, type: 'active' });
-  await queryClient.invalidateQueries({ predicate });
-};
-
 /** After a gap in the connection, anything may have changed unannounced. */
-export const refreshAll = () =>
-  queryClient.invalidateQueries(
-    { predicate: ({ meta, state }) => !!meta?.modules || state.status === 'error' },
+export const refreshAll = () => refetchWhere(({ meta, state }) => meta?.modules.length > 0 || state.status === 'error');
+
+/** For a screen that comes back to the front: fetches what changed while it was covered. */
+export const refetchIfOutdated = (queryKey) =>
+  queryClient.refetchQueries(
+    { queryKey, exact: true, type: 'active', predicate: ({ state }) => state.isInvalidated },
     { cancelRefetch: false },
   );

@@ -1,0 +1,57 @@
+import { wordAlert } from '../helpers/alert-wording';
+import { reportCrash } from '../helpers/crashes';
+import { languageLoaded } from '../helpers/i18n';
+import { cancelAllAlerts } from '../helpers/system-alerts';
+import { useAlertMemory, useAlertStage, useSavedSettings } from '../repository/alerts';
+import { useConnection } from '../repository/connection';
+import { clearAlerts, readOpenScreen, showAlerts } from './alerts';
+import { onCatchUp } from './catch-up';
+import { onSession } from './session';
+import { socket } from './socket';
+
+/** A reminder that is also scheduled on the phone has its `onceKey` as id there, so only one of the two shows. */
+const toAlert = (item) => ({ ...item, ...wordAlert(item), id: item.onceKey ?? item.id, inboxId: item.id });
+
+const show = async (items) => {
+  await languageLoaded();
+  await showAlerts(items.map(toAlert));
+};
+
+const fetchMissed = async () => {
+  const request = {
+    type: 'notification.sync',
+    after: useAlertMemory.getState().syncedAt,
+    version: useSavedSettings.getState().settings?.version,
+  };
+  const { now, settings, items = [], readLinks = [] } = await socket.request(request, 'notification.synced');
+  if (settings) useSavedSettings.setState({ settings });
+  useAlertMemory.setState({ syncedAt: now });
+  readLinks.forEach(clearAlerts);
+  await show(items);
+};
+
+let syncing = null;
+
+/** If it fails, the socket has dropped, and this runs again when that returns. */
+const sync = () =>
+  (syncing ??= fetchMissed()
+    .catch((error) => error.offline || reportCrash(error))
+    .finally(() => (syncing = null)));
+
+onCatchUp(sync);
+
+onSession(() => {
+  const stops = [
+    socket.on('ready', sync),
+    socket.on('notification', (frame) => show([frame])),
+    socket.on('notification.read', ({ links }) => links.forEach(clearAlerts)),
+    socket.on('notification.settings', ({ settings }) => useSavedSettings.setState({ settings })),
+    useConnection.subscribe((now, before) => now.foreground && !before.foreground && readOpenScreen()),
+  ];
+  if (socket.isReady()) sync();
+  return () => {
+    stops.forEach((stop) => stop());
+    useAlertStage.setState({ banner: null, linkToOpen: null });
+    return cancelAllAlerts();
+  };
+});

@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+import { createUserStore } from './user-store';
+
+/** The account's notification settings as the server last gave them, with the kinds that it knows. */
+export const useSavedSettings = createUserStore('notification-settings', () => ({ settings: null }));
+
+/**
+ * `seenIds` were shown already. `waiting` holds, by link, `{tag, count, inboxIds}` for what is shown and not yet read.
+ * `syncedAt` is the server's time at the last catch-up.
+ */
+export const useAlertMemory = createUserStore('alerts', () => ({ seenIds: [], waiting: {}, syncedAt: null }));
+
+/** `sets` holds each module's reminders. `handedOver` holds, by id, the time of those that the system will show. */
+export const useReminders = createUserStore('reminders', () => ({ sets: {}, handedOver: {} }));
+
+export const useReachability = createUserStore('reachability', () => ({ stayReachable: false, offerDismissed: false }));
+
+/** The path of the open screen, the banner over it, and the link of a tapped alert that is yet to be opened. */
+export const useAlertStage = create(() => ({ screen: null, banner: null, linkToOpen: null }));
