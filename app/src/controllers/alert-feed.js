@@ -1,3 +1,4 @@
+import { NOTIFICATION_LIMITS } from '../../../domain/limits/notifications.js';
 import { wordAlert } from '../helpers/alert-wording';
 import { reportCrash } from '../helpers/crashes';
 import { languageLoaded } from '../helpers/i18n';
@@ -14,8 +15,16 @@ const toAlert = (item) => ({ ...item, ...wordAlert(item), id: item.onceKey ?? it
 
 const show = async (items) => {
   await languageLoaded();
-  await showAlerts(items.map(toAlert));
+  const { deliveredIds } = useAlertMemory.getState();
+  const fresh = items.filter(({ id }) => !deliveredIds.includes(id));
+  if (!fresh.length) return;
+  useAlertMemory.setState({
+    deliveredIds: [...deliveredIds, ...fresh.map(({ id }) => id)].slice(-2 * NOTIFICATION_LIMITS.missedAtOnce),
+  });
+  await showAlerts(fresh.map(toAlert));
 };
+
+let isCaughtUp = false;
 
 const fetchMissed = async () => {
   const request = {
@@ -26,6 +35,7 @@ const fetchMissed = async () => {
   const { now, settings, items = [], readLinks = [] } = await socket.request(request, 'notification.synced');
   if (settings) useSavedSettings.setState({ settings });
   useAlertMemory.setState({ syncedAt: now });
+  isCaughtUp = true;
   readLinks.forEach(clearAlerts);
   await show(items);
 };
@@ -40,14 +50,22 @@ const sync = () =>
 
 onCatchUp(sync);
 
+/** Once caught up, a live alert moves the cursor on, so that the next catch-up does not fetch it again. */
+const receive = (frame) => {
+  if (isCaughtUp) useAlertMemory.setState({ syncedAt: frame.createdAt });
+  return show([frame]);
+};
+
 onSession(() => {
   const stops = [
     socket.on('ready', sync),
-    socket.on('notification', (frame) => show([frame])),
+    socket.on('notification', receive),
+    socket.on('closed', () => (isCaughtUp = false)),
     socket.on('notification.read', ({ links }) => links.forEach(clearAlerts)),
     socket.on('notification.settings', ({ settings }) => useSavedSettings.setState({ settings })),
     useConnection.subscribe((now, before) => now.foreground && !before.foreground && readOpenScreen()),
   ];
+  isCaughtUp = false;
   if (socket.isReady()) sync();
   return () => {
     stops.forEach((stop) => stop());

@@ -38,7 +38,12 @@ const isOpen = (link) => {
 export const dressAlert = (settings, alert, count = 1) => {
   const { sound, preview } = moduleSettings(settings, alert.module);
   if (!preview) {
-    return { ...alert, sound, title: t(`notifications.modules.${alert.module}`), body: t('notifications.hidden', { count }) };
+    return {
+      ...alert,
+      sound,
+      title: t(`notifications.modules.${alert.module}`),
+      body: t('notifications.hidden', { count }),
+    };
   }
   const body = [...(alert.body ?? '')].slice(0, LONGEST_TEXT).join('');
   return { ...alert, sound, body: count > 1 ? t('notifications.several', { count, body }) : body };
@@ -58,7 +63,9 @@ const present = async (alert) => {
 const addWaiting = (link, tag, alerts) => {
   const { [link]: before, ...others } = useAlertMemory.getState().waiting;
   const count = (before?.count ?? 0) + alerts.length;
-  const inboxIds = [...(before?.inboxIds ?? []), ...alerts.flatMap(({ inboxId }) => inboxId ?? [])].slice(-IDS_PER_LINK);
+  const inboxIds = [...(before?.inboxIds ?? []), ...alerts.flatMap(({ inboxId }) => inboxId ?? [])].slice(
+    -IDS_PER_LINK,
+  );
   const entries = [...Object.entries(others), [link, { tag, count, inboxIds }]].slice(-REMEMBERED_LINKS);
   useAlertMemory.setState({ waiting: Object.fromEntries(entries) });
   if (before && before.tag !== tag) cancelIfUnused(before.tag);

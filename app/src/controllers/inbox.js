@@ -18,7 +18,10 @@ export const useInbox = (module) => {
   const query = useList(MODULE, '/notifications', { params: { module } });
   const reads = usePendingWrites(MODULE);
   const items = useMemo(
-    () => query.items.map((item) => (reads.some(({ payload }) => covers(payload.body, item)) ? { ...item, read: true } : item)),
+    () =>
+      query.items.map((item) =>
+        reads.some(({ payload }) => covers(payload.body, item)) ? { ...item, read: true } : item,
+      ),
     [query.items, reads],
   );
   return { ...query, items };

@@ -22,7 +22,10 @@ const CHANGES = {
   },
   general: { send: (changes) => api.patch('/notification-settings', changes), apply: withChanges },
   mute: { send: ({ id, ...mute }) => api.put(`/notification-mutes/${id}`, mute), apply: withMute },
-  unmute: { send: ({ id }) => api.delete(`/notification-mutes/${id}`), apply: (settings, { id }) => withoutMute(settings, id) },
+  unmute: {
+    send: ({ id }) => api.delete(`/notification-mutes/${id}`),
+    apply: (settings, { id }) => withoutMute(settings, id),
+  },
 };
 
 const applyChange = (settings, { what, change }) => CHANGES[what].apply(settings, change);
@@ -46,7 +49,8 @@ const isWaitingChange = ({ kind, status }) => kind === KIND && status === 'sendi
 const overlay = (saved, items) => items.map(({ payload }) => payload).reduce(applyChange, saved ?? DEFAULT_SETTINGS);
 
 /** The settings in force on this phone, changes that have yet to reach the server included. */
-export const currentSettings = () => overlay(useSavedSettings.getState().settings, outbox.items().filter(isWaitingChange));
+export const currentSettings = () =>
+  overlay(useSavedSettings.getState().settings, outbox.items().filter(isWaitingChange));
 
 export const useNotificationSettings = () => {
   const saved = useSavedSettings(({ settings }) => settings);

@@ -23,7 +23,8 @@ export const setReminders = (source, reminders) => {
   const { sets } = useReminders.getState();
   const known = new Set(sets[source]?.map(({ id }) => id));
   const kept = reminders.filter(({ id, at }) => at > Date.now() || known.has(id));
-  if (JSON.stringify(kept) !== JSON.stringify(sets[source] ?? [])) useReminders.setState({ sets: { ...sets, [source]: kept } });
+  if (JSON.stringify(kept) !== JSON.stringify(sets[source] ?? []))
+    useReminders.setState({ sets: { ...sets, [source]: kept } });
 };
 
 const recentAndComing = () =>
@@ -43,7 +44,9 @@ const handToSystem = async () => {
   const allowed = allowedReminders(settings);
   const past = allowed.filter(({ id, at }) => at <= Date.now() && id in before);
   const coming = allowed.filter(({ id, at }) => at > Date.now() && !seenIds.includes(id)).slice(0, MOST_SCHEDULED);
-  const alerts = [...past, ...coming].map((reminder) => dressAlert(settings, { ...reminder, tag: `reminder/${reminder.id}` }));
+  const alerts = [...past, ...coming].map((reminder) =>
+    dressAlert(settings, { ...reminder, tag: `reminder/${reminder.id}` }),
+  );
   const accepted = (await scheduleAlerts(alerts)) ? alerts : past;
   useReminders.setState({ handedOver: Object.fromEntries(accepted.map(({ id, at }) => [id, at])) });
 };
@@ -51,7 +54,8 @@ const handToSystem = async () => {
 /** One that fell due while silenced is dropped, so that turning a switch back on replays nothing. */
 const dropSilenced = (settings) => {
   const isKept = (reminder) => reminder.at > Date.now() || decideAlert(settings, reminder, new Date(reminder.at)).alert;
-  for (const [source, reminders] of Object.entries(useReminders.getState().sets)) setReminders(source, reminders.filter(isKept));
+  for (const [source, reminders] of Object.entries(useReminders.getState().sets))
+    setReminders(source, reminders.filter(isKept));
 };
 
 onSession(() => {
@@ -77,7 +81,9 @@ onSession(() => {
   const stops = [
     useReminders.subscribe((now, before) => now.sets !== before.sets && updateInTurn()),
     // The server's alert for a reminder can come before the phone's.
-    useAlertMemory.subscribe((now, before) => now.seenIds !== before.seenIds && now.seenIds.some(isComing) && updateInTurn()),
+    useAlertMemory.subscribe(
+      (now, before) => now.seenIds !== before.seenIds && now.seenIds.some(isComing) && updateInTurn(),
+    ),
     usePermissionState.subscribe((now, before) => now.permission !== before.permission && updateInTurn()),
     watchSettings(updateInTurn),
   ];

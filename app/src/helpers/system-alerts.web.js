@@ -19,7 +19,15 @@ const worker = async () => navigator.serviceWorker?.getRegistration();
 
 export const displayAlert = async ({ tag, title, body, link, sound, ringing = false }) => {
   if ((await readPermission()) !== 'granted') return false;
-  const options = { tag, body, icon: ICON, data: { link }, silent: !sound, renotify: true, requireInteraction: ringing };
+  const options = {
+    tag,
+    body,
+    icon: ICON,
+    data: { link },
+    silent: !sound,
+    renotify: true,
+    requireInteraction: ringing,
+  };
   try {
     const notification = new Notification(title, options);
     notification.onclick = () => {

@@ -6,9 +6,14 @@ export const useSavedSettings = createUserStore('notification-settings', () => (
 
 /**
  * `seenIds` were shown already. `waiting` holds, by link, `{tag, count, inboxIds}` for what is shown and not yet read.
- * `syncedAt` is the server's time at the last catch-up.
+ * `syncedAt` is the server's time at the last catch-up, which may repeat the inbox items in `deliveredIds`.
  */
-export const useAlertMemory = createUserStore('alerts', () => ({ seenIds: [], waiting: {}, syncedAt: null }));
+export const useAlertMemory = createUserStore('alerts', () => ({
+  seenIds: [],
+  deliveredIds: [],
+  waiting: {},
+  syncedAt: null,
+}));
 
 /** `sets` holds each module's reminders. `handedOver` holds, by id, the time of those that the system will show. */
 export const useReminders = createUserStore('reminders', () => ({ sets: {}, handedOver: {} }));

@@ -5,7 +5,12 @@ import { deviceStorage } from './storage';
 const KEY = 'settings';
 
 /** `dataSaver` is `cellular`, `always` or `never`. `clockLagMs` is how far the phone's clock trails the server's. */
-export const useDeviceSettings = create(() => ({ language: null, dataSaver: 'cellular', clockLagMs: 0, askedToNotify: false }));
+export const useDeviceSettings = create(() => ({
+  language: null,
+  dataSaver: 'cellular',
+  clockLagMs: 0,
+  askedToNotify: false,
+}));
 
 export const loadDeviceSettings = async () => useDeviceSettings.setState((await deviceStorage.data.get(KEY)) ?? {});
 

@@ -1,17 +1,19 @@
 import { decideAlert } from '../../../domain/notifications/decide.js';
+import { settingsOf } from './settings.js';
 
 /**
- * Maps each user to `{ alert, silencedBy }` for `{ module, kind, muteId?, mentionIds? }`, with no query per user.
- * `muteId` is the conversation or community that a user might have muted.
+ * Reads these users' settings in one query, and returns `decide(userId, alert)` for any number of alerts.
+ * An alert is `{ module, kind, muteId?, mentionIds? }`, where `muteId` is its conversation or community.
  */
+export async function loadDecider(ctx, userIds) {
+  const settings = await settingsOf(ctx, userIds);
+  const now = ctx.clock.now();
+  return (userId, { module, kind, muteId, mentionIds }) =>
+    decideAlert(settings.get(userId), { module, kind, muteId, mentioned: mentionIds?.includes(userId) }, now);
+}
+
+/** Maps each user to `{ alert, silencedBy }` for one alert. */
 export async function decideAlerts(ctx, userIds, alert) {
-  const off = await ctx.db
-    .selectFrom('notificationPrefs')
-    .select(['userId', 'module'])
-    .where((eb) => eb('userId', '=', eb.fn.any(eb.val(userIds))))
-    .where('enabled', '=', false)
-    .execute();
-  const settings = new Map(userIds.map((userId) => [userId, { modulesOff: [] }]));
-  for (const { userId, module } of off) settings.get(userId).modulesOff.push(module);
-  return new Map(userIds.map((userId) => [userId, decideAlert(settings.get(userId), alert)]));
+  const decide = await loadDecider(ctx, userIds);
+  return new Map(userIds.map((userId) => [userId, decide(userId, alert)]));
 }

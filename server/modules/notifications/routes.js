@@ -1,52 +1,53 @@
-import { NOTIFICATION_MODULES } from '../../../domain/notifications/modules.js';
-import { pageByTime } from '../../core/paging.js';
+import { NOTIFICATION_LIMITS } from '../../../domain/limits/notifications.js';
+import { TEST_KIND } from '../../../domain/notifications/modules.js';
 import { badField } from '../../core/refusal.js';
 import * as s from '../../core/schema.js';
-import { announceChange } from '../../core/socket/hub.js';
+import { countUnread, inboxOf, listInbox, readInbox } from './inbox.js';
+import { notify } from './notify.js';
+import * as schemas from './schemas.js';
 
-const pref = s.record({ userId: s.string, module: s.string, enabled: s.boolean });
+async function sendTest(ctx, user, { id, module }) {
+  await ctx.limit(NOTIFICATION_LIMITS.tests, user.id);
+  const onceKey = id && `test:${id}`;
+  const [added] = await notify(ctx, [user.id], { module, kind: TEST_KIND, link: '/notifications', onceKey });
+  const { silencedBy } =
+    added ??
+    (await inboxOf(ctx, user.id).select('silencedBy').where('onceKey', '=', onceKey).executeTakeFirstOrThrow());
+  return { alert: !silencedBy, silencedBy };
+}
 
-const notification = s.record({
-  id: s.string,
-  module: s.string,
-  kind: s.string,
-  code: s.string,
-  params: s.anyObject,
-  link: s.string,
-  silencedBy: s.nullable(s.string),
-  createdAt: s.dateTime,
-});
+export function addInboxRoutes(app, ctx) {
+  app.get(
+    '/notifications',
+    s.route({
+      summary: 'My inbox',
+      query: s.object({}, { ...s.paging, module: schemas.module }),
+      result: s.pageOf(schemas.notification),
+    }),
+    ({ user, query }) => listInbox(ctx, user, query),
+  );
 
-export function addRoutes(app, ctx) {
-  app.get('/notification-prefs', s.route({ summary: 'My switches', result: s.pageOf(pref) }), async ({ user }) => {
-    const stored = await ctx.db.selectFrom('notificationPrefs').selectAll().where('userId', '=', user.id).execute();
-    const prefOf = (module) =>
-      stored.find((row) => row.module === module) ?? { userId: user.id, module, enabled: true };
-    return { items: NOTIFICATION_MODULES.map(prefOf), next: null };
-  });
+  app.get('/notifications/unread', s.route({ summary: 'How many are unread', result: schemas.unread }), ({ user }) =>
+    countUnread(ctx, user),
+  );
 
-  app.put(
-    '/notification-prefs/:module',
-    s.route({ summary: 'Turn a module on or off', body: s.object({ enabled: s.boolean }), result: pref }),
-    async ({ user, params: { module }, body: { enabled } }) => {
-      if (!NOTIFICATION_MODULES.includes(module)) throw badField('module', 'field_invalid', { field: 'module' });
-      const row = { userId: user.id, module, enabled };
-      await ctx.db
-        .insertInto('notificationPrefs')
-        .values(row)
-        .onConflict((clash) => clash.columns(['userId', 'module']).doUpdateSet({ enabled }))
-        .execute();
-      await announceChange(ctx, [user.id], 'notifications', module);
-      return row;
+  app.post(
+    '/notifications/read',
+    s.route({ summary: 'Mark `ids` as read, or everything `upTo` a time', body: schemas.whatWasRead }),
+    async ({ user, body: { ids, upTo, module } }) => {
+      if (!ids && !upTo) throw badField('ids', 'field_missing', { field: 'ids' });
+      await readInbox(ctx, user, { ids, module, upTo: upTo && schemas.readTime('upTo', upTo) });
+      return {};
     },
   );
 
-  app.get(
-    '/notifications',
-    s.route({ summary: 'My inbox', query: s.object({}, s.paging), result: s.pageOf(notification) }),
-    ({ user, query }) => {
-      const inbox = ctx.db.selectFrom('notifications').selectAll().where('userId', '=', user.id);
-      return pageByTime(inbox, query, { table: 'notifications' });
-    },
+  app.post(
+    '/notifications/test',
+    s.route({
+      summary: 'Send myself a test, and learn what silenced it if anything did',
+      body: s.object({ module: schemas.module }, { id: s.id }),
+      result: s.record({ alert: s.boolean, silencedBy: s.nullable(s.string) }),
+    }),
+    ({ user, body }) => sendTest(ctx, user, body),
   );
 }
