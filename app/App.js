@@ -5,8 +5,10 @@ import GestureRoot from './src/components/GestureRoot';
 import Themed from './src/components/Themed';
 import { queryClient } from './src/controllers/queries';
 import { startRuntime } from './src/controllers/runtime';
+import { deferSharedChunk } from './src/helpers/shared-chunk';
 import Root from './src/navigation/Root';
 
+deferSharedChunk();
 startRuntime();
 
 const App = () => (

@@ -24,6 +24,13 @@ const exportApp = () => {
   if (status !== 0) process.exit(status ?? 1);
 };
 
+/** See app/src/helpers/shared-chunk.web.js. */
+const deferSharedChunk = async () => {
+  const page = path.join(STAGING, 'index.html');
+  const script = /<script src="([^"]*__common-[^"]*)"[^>]*><\/script>/;
+  await writeFile(page, (await readFile(page, 'utf8')).replace(script, '<meta name="shared-chunk" content="$1" />'));
+};
+
 const precompress = async () => {
   const files = await readdir(STAGING, { recursive: true });
   const texts = files.filter((file) => /\.(css|html|js|json|svg)$/.test(file)).map((file) => path.join(STAGING, file));
@@ -38,6 +45,7 @@ const precompress = async () => {
 
 await buildFonts();
 exportApp();
+await deferSharedChunk();
 if (!quick) await precompress();
 // Swapped in last, so that a failed build leaves the one before it in place.
 await rm(WEB, { recursive: true, force: true });

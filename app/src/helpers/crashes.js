@@ -1,7 +1,7 @@
 import { BUGSNAG_KEY } from './settings';
 
 /** Error messages can quote what was typed, so a report keeps only the kind of error and where it arose. */
-export const withoutPersonalData = (event) => {
+const withoutPersonalData = (event) => {
   for (const error of event.errors) error.errorMessage = '';
   event.breadcrumbs = [];
   event.request = {};
