@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import { distanceKm, toCartesian } from '../../../../domain/geo.js';
+import { localClock } from '../../../../domain/opening-hours.js';
+import { cursorReader, toPage } from '../../../core/paging.js';
+import * as s from '../../../core/schema.js';
+import { presentStall } from '../present.js';
+
+// A scope is what the buyer chose: `{country, category?, openNow?, pin?, sort}`.
+
+const readOffset = cursorReader(s.integer(0, 1_000_000));
+
+/** `isOpenNow` of domain/opening-hours.js, as SQL. */
+const isOpenAt = ({ weekday, minute }) => sql`stalls.is_open AND CASE
+  WHEN open_days IS NULL THEN true
+  WHEN opens_minute < closes_minute THEN ${weekday} = ANY(open_days) AND ${minute} >= opens_minute AND ${minute} < closes_minute
+  WHEN ${minute} >= opens_minute THEN ${weekday} = ANY(open_days)
+  ELSE ${minute} < closes_minute AND ${weekday - 1 || 7} = ANY(open_days) END`;
+
+/** `isAvailable` of domain/products.js, as SQL. */
+export const isOnSale = sql`NOT products.is_archived AND NOT products.is_sold_out AND products.stock IS DISTINCT FROM 0`;
+
+export const stallsIn = (ctx, { country, category, openNow }) =>
+  ctx.db
+    .selectFrom('stalls')
+    .where(sql`stalls.is_listed`)
+    .where('stalls.country', '=', country)
+    .$if(Boolean(category), (query) => query.where('stalls.category', '=', category))
+    .$if(Boolean(openNow), (query) => query.where(isOpenAt(localClock(ctx.clock.now(), country))));
+
+function distanceTo(pin) {
+  const point = toCartesian(pin);
+  return sql`stalls.spot <-> ${`(${point.map((value) => value / Math.hypot(...point))})`}::cube`;
+}
+
+/** By rating, then count, then distance; or nearest first. */
+export const inStallOrder = (query, { pin, sort }) =>
+  query
+    .$if(sort === 'rating', (rated) => rated.orderBy('stalls.ratingTenths', 'desc').orderBy('stalls.ratingCount', 'desc'))
+    .$if(Boolean(pin), (placed) => placed.orderBy(distanceTo(pin)))
+    .orderBy('stalls.id');
+
+export const presentNear = (row, pin) => ({ ...presentStall(row), ...(pin && { distanceKm: distanceKm(pin, row) }) });
+
+/** Pages by position, since a distance makes a poor key. `fetch` gets the `{offset, limit}` of the rows wanted. */
+export async function pageByOffset({ cursor, limit }, fetch) {
+  const [offset] = readOffset(cursor) ?? [0];
+  return toPage(await fetch({ offset, limit: limit + 1 }), limit, () => [offset + limit]);
+}
