@@ -35,13 +35,19 @@ test('stalls come by rating, then count, then distance, and page without gaps', 
   const buyer = await server.signIn({ country: 'TZ' });
 
   const pages = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await buyer.get(`/stalls?lat=0&lng=30&limit=2${cursor && `&cursor=${cursor}`}`);
     pages.push(...page.items);
     cursor = page.next;
   }
-  assert.deepEqual(pages.map(({ name }) => name), ['Best', 'Busy', 'Near', 'Far', 'New']);
-  assert.deepEqual([pages[0].goods[0].title, Math.round(pages[2].distanceKm), pages[0].payoutAccount], ['Kale', 11, undefined]);
+  assert.deepEqual(
+    pages.map(({ name }) => name),
+    ['Best', 'Busy', 'Near', 'Far', 'New'],
+  );
+  assert.deepEqual(
+    [pages[0].goods[0].title, Math.round(pages[2].distanceKm), pages[0].payoutAccount],
+    ['Kale', 11, undefined],
+  );
   assert.deepEqual(await listed(buyer, '/stalls?sort=distance&lat=0&lng=30'), ['New', 'Near', 'Far', 'Busy', 'Best']);
   assert.deepEqual(await listed(buyer, '/stalls?category=food'), ['Near']);
   assert.deepEqual(await listed(buyer, '/stalls?country=MZ'), []);
@@ -61,7 +67,8 @@ test('search forgives accents, typos and plurals, and knows other names', async 
   for (const [title, queries] of Object.entries(answers)) {
     for (const query of queries) assert.deepEqual(await found(seller, query), [title], query);
   }
-  for (const query of ['helicopter', 'red dress', '🍅', "'\\:* & !"]) assert.deepEqual(await found(seller, query), [], query);
+  for (const query of ['helicopter', 'red dress', '🍅', "'\\:* & !"])
+    assert.deepEqual(await found(seller, query), [], query);
   for (const query of ['njeri', 'mama gre', 'gikomba', 'njerri']) {
     assert.deepEqual(await listed(seller, `/stalls?q=${query}`), ['Mama Njéri Greens'], query);
   }
@@ -103,7 +110,8 @@ test('Open now agrees with the rule that the app shows, also past midnight', asy
 test('promotions take turns in five slots, leave the order alone, and end', async () => {
   const buyer = await server.signIn({ country: 'GH' });
   const sellers = [];
-  for (let count = 0; count < 7; count += 1) sellers.push(await openStall('GH', { name: `Stall ${count}`, titles: [`Item ${count}`] }));
+  for (let count = 0; count < 7; count += 1)
+    sellers.push(await openStall('GH', { name: `Stall ${count}`, titles: [`Item ${count}`] }));
   const order = await listed(buyer, '/stalls');
   for (const { seller, products } of sellers) await seller.post(`/products/${products[0].id}/promote`, {});
 

@@ -1,6 +1,7 @@
 import { followAccounts } from '../accounts/lifecycle.js';
 import { registerTarget } from '../moderation/targets.js';
 import { registerAlertKinds } from '../notifications/kinds.js';
+import { startDiscovery } from './discovery/index.js';
 import { alertLowStock } from './low-stock.js';
 import { addProductRoutes, addStallRoutes } from './routes.js';
 import { reportedProducts, reportedStalls, sellerAccounts } from './takedowns.js';
@@ -14,4 +15,5 @@ export default function market(app, ctx) {
 
   addStallRoutes(app, ctx);
   addProductRoutes(app, ctx);
+  startDiscovery(app, ctx);
 }

@@ -17,7 +17,8 @@ export const readFollowing = (ctx, user, stallId) =>
     .where('stallId', '=', stallId)
     .executeTakeFirst();
 
-const followsOf = (ctx, user) => ctx.db.selectFrom('stallFollows').select('stallId').where('userId', '=', user.id).execute();
+const followsOf = (ctx, user) =>
+  ctx.db.selectFrom('stallFollows').select('stallId').where('userId', '=', user.id).execute();
 
 export const follow = (ctx, user, stallId) =>
   inTransaction(ctx, async (ctx) => {
@@ -67,7 +68,12 @@ const alertSome = (ctx, now) =>
       SELECT stall_id, name, title, array_agg(user_id::text) AS user_ids FROM due GROUP BY stall_id, name, title
     `.execute(ctx.db);
     for (const { stallId, name, title, userIds } of rows) {
-      await notify(ctx, userIds, { module: 'market', kind: 'followed_stall', params: { name, title }, link: `/stalls/${stallId}` });
+      await notify(ctx, userIds, {
+        module: 'market',
+        kind: 'followed_stall',
+        params: { name, title },
+        link: `/stalls/${stallId}`,
+      });
     }
     return rows.length;
   });

@@ -53,7 +53,11 @@ export function startDiscovery(app, ctx) {
 
   app.get(
     '/products',
-    s.route({ summary: 'Search the products on sale', query: s.object({}, { ...filters, stallId: s.id }), result: foundProducts }),
+    s.route({
+      summary: 'Search the products on sale',
+      query: s.object({}, { ...filters, stallId: s.id }),
+      result: foundProducts,
+    }),
     (request) => searchProducts(ctx, scopeOf(request)),
   );
 
@@ -69,6 +73,8 @@ export function startDiscovery(app, ctx) {
     ['delete', 'Stop following a stall', unfollow],
   ];
   for (const [method, summary, act] of followRoutes) {
-    app[method]('/stalls/:id/follow', s.route({ summary, result: followState }), ({ user, params }) => act(ctx, user, params.id));
+    app[method]('/stalls/:id/follow', s.route({ summary, result: followState }), ({ user, params }) =>
+      act(ctx, user, params.id),
+    );
   }
 }

@@ -35,7 +35,9 @@ function distanceTo(pin) {
 /** By rating, then count, then distance; or nearest first. */
 export const inStallOrder = (query, { pin, sort }) =>
   query
-    .$if(sort === 'rating', (rated) => rated.orderBy('stalls.ratingTenths', 'desc').orderBy('stalls.ratingCount', 'desc'))
+    .$if(sort === 'rating', (rated) =>
+      rated.orderBy('stalls.ratingTenths', 'desc').orderBy('stalls.ratingCount', 'desc'),
+    )
     .$if(Boolean(pin), (placed) => placed.orderBy(distanceTo(pin)))
     .orderBy('stalls.id');
 
