@@ -1,8 +1,10 @@
 #!/usr/bin/env node
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { restore } from '../server/backup/restore.js';
 import { runOnData } from '../server/commands/run-on-data.js';
 import { demo, serve } from '../server/commands/run-server.js';
+import { loadConfig } from '../server/core/config.js';
 import { StartupError } from '../server/core/startup-error.js';
 
 const USAGE = `Usage: african-social-commerce COMMAND [--data DIR]
@@ -10,7 +12,9 @@ const USAGE = `Usage: african-social-commerce COMMAND [--data DIR]
   demo [--port N] [--empty] [--lan]   Try it on this machine, with sample data and the code 123456
   serve [--port N]                    Run it for real
   grant-moderator PHONE               Make an account a platform moderator
-  import KIND FILE                    Load places, wifi-zones or a utility`;
+  import KIND FILE                    Load places, wifi-zones or a utility
+  backup FILE                         Save the database and the files
+  restore FILE                        Load a backup into an empty folder or database`;
 
 const OPTIONS = {
   port: { type: 'string' },
@@ -39,6 +43,11 @@ async function run() {
   }
   if (command === 'import' && words.length === 2)
     return runOnData(`import ${words[0]}`, path.resolve(words[1]), options);
+  if (command === 'backup' && words.length === 1) {
+    return runOnData(command, path.resolve(words[0]), { ...options, needsData: true });
+  }
+  if (command === 'restore' && words.length === 1)
+    return restore(loadConfig({ mode: 'command', ...options }), words[0]);
   throw new StartupError(USAGE);
 }
 

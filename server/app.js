@@ -1,10 +1,13 @@
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 import { CORE_LIMITS } from '../domain/limits/core.js';
+import { backUp } from './backup/backup.js';
+import { defineCommand } from './core/commands.js';
 import { describeServer } from './core/http/about.js';
 import { guardRoutes } from './core/http/access.js';
 import { guardDemo } from './core/http/demo-guard.js';
 import { replyWithError } from './core/http/errors.js';
+import { serveMetrics } from './core/http/metrics.js';
 import { readRequests } from './core/http/requests.js';
 import { serveWebApp } from './core/http/web-app.js';
 import { notFound } from './core/refusal.js';
@@ -32,6 +35,7 @@ export async function buildApp(ctx) {
       request.log.info({ req: request, res: reply, ms: Math.round(reply.elapsedTime) });
     });
   }
+  if (ctx.config.metrics && ctx.config.mode !== 'command') await serveMetrics(app, ctx);
   await readRequests(app);
 
   await serveSocket(app, ctx);
@@ -41,6 +45,7 @@ export async function buildApp(ctx) {
   await describeServer(app, ctx);
   await serveWebApp(app);
 
+  defineCommand(ctx, 'backup', backUp);
   for (const startModule of MODULES) await app.register(async (scope) => startModule(scope, ctx));
   return app;
 }

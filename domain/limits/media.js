@@ -7,5 +7,8 @@ export const MEDIA_LIMITS = {
   // A moderator must be able to read the small print.
   credentialSide: 2400,
   thumbnailSide: 320,
+  quotaDays: 30,
+  // An upload waits this long to be attached, because its phone may go offline in between.
+  unusedDays: 30,
   uploadsPerUser: { name: 'uploads', points: 600, seconds: 3600 },
 };

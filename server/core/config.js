@@ -1,5 +1,6 @@
 import path from 'node:path';
 import envSchema from 'env-schema';
+import { COUNTRY_CODES } from '../../domain/countries.js';
 import { StartupError } from './startup-error.js';
 
 const matching = (pattern) => ({ type: 'string', pattern });
@@ -14,6 +15,16 @@ const ENVIRONMENT = {
     TRUSTED_PROXIES: { type: 'string' },
     DATABASE_URL: matching('^postgres(ql)?://'),
     DATABASE_POOL: { type: 'integer', minimum: 1, maximum: 500, default: 16 },
+    REDIS_URL: matching('^rediss?://'),
+    S3_URL: matching('^https?://'),
+    S3_REGION: { type: 'string', default: 'us-east-1' },
+    S3_ACCESS_KEY: { type: 'string' },
+    S3_SECRET_KEY: { type: 'string' },
+    METRICS_PORT: { type: 'integer', minimum: 1, maximum: 65535 },
+    METRICS_HOST: { type: 'string', default: '127.0.0.1' },
+    UPLOAD_QUOTA_MB: { type: 'integer', minimum: 1, default: 2048 },
+    MIN_APP_VERSION: { ...matching('^\\d+\\.\\d+\\.\\d+$'), default: '0.1.0' },
+    COUNTRIES: { type: 'string', default: COUNTRY_CODES.join() },
     SMTP_URL: matching('^smtps?://'),
     MAIL_FROM: { type: 'string' },
     SMPP_URL: matching('^s?smpp://'),
@@ -33,12 +44,22 @@ function readEnvironment(env) {
   }
 }
 
+function readCountries(list) {
+  const codes = list.toUpperCase().match(/[^\s,;]+/g) ?? [list];
+  const unknown = codes.find((code) => !COUNTRY_CODES.includes(code));
+  if (unknown) throw new StartupError(`COUNTRIES holds "${unknown}", which is not the ISO code of an African state.`);
+  return [...new Set(codes)];
+}
+
 /** `mode` is `demo`, `serve`, or `command` for a one-off command that opens the data without listening. */
 export function loadConfig({ mode, port, dataDir, lan = false }, env = process.env) {
   const settings = readEnvironment(env);
   const isDemo = mode === 'demo';
   if (settings.RATE_LIMITS === 'off' && mode === 'serve') {
     throw new StartupError('RATE_LIMITS=off is for benchmarks, and only `demo` accepts it.');
+  }
+  if (settings.REDIS_URL && !settings.DATABASE_URL) {
+    throw new StartupError('REDIS_URL joins several nodes, which must also share a DATABASE_URL.');
   }
   return {
     mode,
@@ -50,6 +71,17 @@ export function loadConfig({ mode, port, dataDir, lan = false }, env = process.e
     publicUrl: settings.PUBLIC_URL?.replace(/\/$/, ''),
     trustedProxies: isDemo ? undefined : settings.TRUSTED_PROXIES,
     database: { url: settings.DATABASE_URL, poolSize: settings.DATABASE_POOL },
+    redisUrl: settings.REDIS_URL,
+    s3: {
+      url: settings.S3_URL,
+      region: settings.S3_REGION,
+      accessKeyId: settings.S3_ACCESS_KEY,
+      secretAccessKey: settings.S3_SECRET_KEY,
+    },
+    metrics: settings.METRICS_PORT && { port: settings.METRICS_PORT, host: settings.METRICS_HOST },
+    uploadQuotaBytes: settings.UPLOAD_QUOTA_MB * 2 ** 20,
+    minAppVersion: settings.MIN_APP_VERSION,
+    countries: readCountries(settings.COUNTRIES),
     mail: { url: settings.SMTP_URL, from: settings.MAIL_FROM },
     sms: { url: settings.SMPP_URL, from: settings.SMS_FROM },
     codesPerDay: settings.CODES_PER_DAY,

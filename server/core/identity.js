@@ -21,6 +21,8 @@ export function createIdentity(bus) {
     for (const listener of listeners) listener(userId);
   });
 
+  bus.onGap(() => sessions.clear());
+
   return {
     /** `find(tokenHash)` resolves to `{ sessionId, user }`, or to nothing. */
     useLookUp: (find) => void (lookUp = find),

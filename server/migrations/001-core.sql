@@ -14,3 +14,11 @@ CREATE TABLE applied_writes (
   applied_at timestamptz NOT NULL
 );
 CREATE INDEX ON applied_writes (applied_at);
+
+CREATE TABLE stored_files (
+  key text PRIMARY KEY,
+  bytes bigint NOT NULL,
+  -- Empty while something refers to the file.
+  remove_after timestamptz
+);
+CREATE INDEX ON stored_files (remove_after) WHERE remove_after IS NOT NULL;

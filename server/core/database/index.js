@@ -41,5 +41,5 @@ export async function openDatabase({ url, poolSize }, { folder, log }) {
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  return { db, pool, isEmbedded: !url, close };
+  return { db, pool, close };
 }

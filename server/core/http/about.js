@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import { readFileSync } from 'node:fs';
 import { defineHandIn } from '../hand-ins.js';
 import { packagePath } from '../package-path.js';
+import { unavailable } from '../refusal.js';
 import { anyObject, record, route, string } from '../schema.js';
 
 const { name, version } = JSON.parse(readFileSync(packagePath('package.json'), 'utf8'));
@@ -28,10 +29,18 @@ export async function describeServer(app, ctx) {
     status: 'ok',
     service: name,
   }));
+  app.get('/ready', about('Whether it can reach its database', record({ status: string })), async () => {
+    await ctx.pool.query('SELECT 1').catch(() => {
+      throw unavailable('server_fault');
+    });
+    return { status: 'ok' };
+  });
   app.get('/openapi.json', about('This description', null), async () => app.swagger());
   app.get('/config', about('What this server offers', anyObject), async () => ({
     mode: ctx.config.mode,
     version,
+    minAppVersion: ctx.config.minAppVersion,
+    countries: ctx.config.countries,
     ...Object.fromEntries(publicSettings.all(ctx)),
   }));
 }

@@ -34,7 +34,7 @@ async function readSession(ctx, connection) {
     const isNew = !connection.user;
     Object.assign(connection, session);
     if (!isNew) return;
-    ctx.sockets.add(connection);
+    await ctx.sockets.add(connection);
     connection.send({ type: 'ready' });
   } catch (error) {
     ctx.log.error({ err: error }, 'A socket could not be signed in');
@@ -101,6 +101,9 @@ export async function serveSocket(app, ctx) {
   ctx.identity.onRefresh((userId) => {
     for (const connection of ctx.sockets.connectionsOf(userId)) identify(ctx, connection);
   });
+
+  // Frames were lost between nodes, and an app that reconnects fetches what it missed.
+  ctx.bus.onGap(() => connections.forEach(({ socket }) => socket.close(TRY_AGAIN_LATER)));
 
   // Phones vanish without closing. One that has gone quiet is pinged, which any live client answers by itself.
   const silenceCheck = setInterval(() => {

@@ -32,16 +32,18 @@ export function createSocketHub(bus) {
     },
 
     handlerFor: (type) => handlers.get(type),
+    countUsers: () => connectionsByUser.size,
     connectionsOf: (userId) => connectionsByUser.get(userId) ?? [],
 
+    /** Resolves once frames from other nodes will reach it. */
     add(connection) {
       const userId = connection.user.id;
       if (!connectionsByUser.has(userId)) {
         const connections = new Set();
         connectionsByUser.set(userId, connections);
-        bus.subscribe(channelOf(userId), (event) => deliver(connections, event));
+        connections.subscribed = bus.subscribe(channelOf(userId), (event) => deliver(connections, event));
       }
-      connectionsByUser.get(userId).add(connection);
+      return connectionsByUser.get(userId).add(connection).subscribed;
     },
 
     remove(connection) {

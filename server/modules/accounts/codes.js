@@ -22,8 +22,8 @@ async function countAgainstLimits(ctx, address, ip) {
 
 /** Sends a new code, unless this is a retry of the request that sent the last one. */
 export async function requestCode(ctx, sender, { id, recipient, language, ip }) {
-  const { channel, address } = recipient;
-  sender.checkChannel(channel);
+  const { address } = recipient;
+  sender.checkRecipient(recipient);
   const code = sender.newCode();
   const salt = randomBytes(32).toString('base64url');
 
