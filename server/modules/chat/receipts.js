@@ -1,0 +1,150 @@
+import { sql } from 'kysely';
+import { CHAT_LIMITS } from '../../../domain/limits/chat.js';
+import { afterCommit, inTransaction } from '../../core/database/transaction.js';
+import { createBatcher } from './batcher.js';
+import { lockConversation, refusalOf } from './members.js';
+import { rosterOf } from './rosters.js';
+import { perServer } from './state.js';
+
+const COALESCE_MS = 100;
+
+const keyOf = ({ conversationId, userId }) => conversationId + userId;
+
+function coalesce(receipts) {
+  const cursors = new Map();
+  for (const { conversationId, userId, status, seq, connectionId } of receipts) {
+    const key = keyOf({ conversationId, userId });
+    if (!cursors.has(key)) cursors.set(key, { conversationId, userId, deliveredSeq: 0, readSeq: 0 });
+    const cursor = cursors.get(key);
+    cursor.deliveredSeq = Math.max(cursor.deliveredSeq, seq);
+    if (status === 'read' && seq > cursor.readSeq) Object.assign(cursor, { readSeq: seq, connectionId });
+  }
+  return cursors;
+}
+
+const sendersBetween = (from, to) => sql`ARRAY(
+  SELECT DISTINCT sender_id FROM messages
+  WHERE conversation_id = asked.conversation_id AND seq > ${sql.raw(from)} AND seq <= ${sql.raw(to)}
+    AND sender_id <> asked.user_id)`;
+
+/** Gives a row for each cursor whose user is a member, with the senders of what it newly covers. */
+async function moveCursors(ctx, cursors) {
+  const column = (name) => cursors.map((cursor) => cursor[name]);
+  const { rows } = await sql`
+    WITH asked AS MATERIALIZED (
+      SELECT given.conversation_id, given.user_id, member.peer_id,
+        member.delivered_seq AS was_delivered, member.read_seq AS was_read,
+        least(given.delivered_seq, chat.last_seq) AS delivered_seq, least(given.read_seq, chat.last_seq) AS read_seq
+      FROM (
+        SELECT * FROM unnest(${column('conversationId')}::uuid[], ${column('userId')}::uuid[],
+          ${column('deliveredSeq')}::integer[], ${column('readSeq')}::integer[])
+          AS given (conversation_id, user_id, delivered_seq, read_seq)
+        ORDER BY conversation_id, user_id
+      ) given,
+      LATERAL (SELECT * FROM conversation_members
+        WHERE conversation_id = given.conversation_id AND user_id = given.user_id AND NOT has_left
+        FOR NO KEY UPDATE) member,
+      LATERAL (SELECT last_seq FROM conversations WHERE id = given.conversation_id LIMIT 1) chat
+    ), moved AS (
+      UPDATE conversation_members member
+      SET delivered_seq = greatest(was_delivered, asked.delivered_seq), read_seq = greatest(was_read, asked.read_seq),
+        changed_by = pg_current_xact_id()
+      FROM asked
+      WHERE member.conversation_id = asked.conversation_id AND member.user_id = asked.user_id
+        AND (asked.delivered_seq > was_delivered OR asked.read_seq > was_read)
+    )
+    SELECT conversation_id, user_id, peer_id IS NULL AS is_group, delivered_seq, read_seq,
+      read_seq > was_read AS has_read_more,
+      ${sendersBetween('greatest(was_delivered, asked.read_seq)', 'asked.delivered_seq')} AS delivered_from,
+      ${sendersBetween('was_read', 'asked.read_seq')} AS read_from
+    FROM asked`.execute(ctx.db);
+  return rows;
+}
+
+const statusFrame = (conversationId, userId, status, seq) => ({
+  type: 'message.status',
+  conversationId,
+  userId,
+  status,
+  seq,
+});
+
+// The lowest cursor among the others is the lowest of all, or for the member who holds that, the second lowest.
+const lowestOfOthers = (cursor) =>
+  sql.raw(`CASE WHEN member.${cursor} = lowest.${cursor}[1] THEN lowest.${cursor}[2] ELSE lowest.${cursor}[1] END`);
+
+const hasSentUpTo = (cursor) =>
+  sql.raw(`(reached.${cursor} > member.others_${cursor} AND EXISTS (
+    SELECT FROM messages WHERE conversation_id = member.conversation_id AND sender_id = member.user_id
+      AND seq > member.others_${cursor} AND seq <= reached.${cursor}))`);
+
+/** Tells a group's senders when everyone else has their messages, or has read them. These frames name no user. */
+export const reportGroupProgress = (ctx, conversationId) =>
+  inTransaction(ctx, async (ctx) => {
+    await lockConversation(ctx, conversationId);
+    const { rows } = await sql`
+      WITH members AS MATERIALIZED (
+        SELECT * FROM conversation_members WHERE conversation_id = ${conversationId} AND NOT has_left
+      ), lowest AS (
+        SELECT (array_agg(delivered_seq ORDER BY delivered_seq))[1:2] AS delivered_seq,
+          (array_agg(read_seq ORDER BY read_seq))[1:2] AS read_seq
+        FROM members
+      ), progress AS (
+        SELECT member.user_id, reached.*, ${hasSentUpTo('delivered_seq')} AS is_delivered,
+          ${hasSentUpTo('read_seq')} AS is_read
+        FROM members member, lowest, LATERAL (
+          SELECT ${lowestOfOthers('delivered_seq')} AS delivered_seq, ${lowestOfOthers('read_seq')} AS read_seq
+        ) reached
+        WHERE reached.delivered_seq > member.others_delivered_seq OR reached.read_seq > member.others_read_seq
+      )
+      UPDATE conversation_members member
+      SET others_delivered_seq = greatest(others_delivered_seq, progress.delivered_seq),
+        others_read_seq = greatest(others_read_seq, progress.read_seq),
+        changed_by = CASE WHEN is_delivered OR is_read THEN pg_current_xact_id() ELSE changed_by END
+      FROM progress WHERE member.conversation_id = ${conversationId} AND member.user_id = progress.user_id
+      RETURNING progress.*`.execute(ctx.db);
+
+    await afterCommit(ctx, ({ sockets }) => {
+      for (const { userId, deliveredSeq, readSeq, isDelivered, isRead } of rows) {
+        const tell = (status, seq) => sockets.send([userId], statusFrame(conversationId, undefined, status, seq));
+        if (isDelivered && deliveredSeq > readSeq) tell('delivered', deliveredSeq);
+        if (isRead) tell('read', readSeq);
+      }
+    });
+  });
+
+async function tellSenders(ctx, { conversationId, userId, isGroup, deliveredSeq, readSeq, deliveredFrom, readFrom }) {
+  const { members = [] } = isGroup ? await rosterOf(ctx, conversationId) : {};
+  if (members.length > CHAT_LIMITS.groupSizeForEachReceipt) return;
+  const isMember = (senderId) => !isGroup || members.some((member) => member.userId === senderId);
+  const tell = (senderIds, status, seq) =>
+    senderIds.length > 0 && ctx.sockets.send(senderIds.filter(isMember), statusFrame(conversationId, userId, status, seq));
+  tell(readFrom, 'read', readSeq);
+  tell(deliveredFrom, 'delivered', deliveredSeq);
+}
+
+async function storeReceipts(ctx, receipts) {
+  const cursors = coalesce(receipts);
+  const moves = await moveCursors(ctx, [...cursors.values()]);
+  const groupIds = new Set();
+  for (const move of moves) {
+    const { conversationId, userId, readSeq } = move;
+    if (move.hasReadMore) {
+      const except = cursors.get(keyOf(move)).connectionId;
+      ctx.sockets.send([userId], { type: 'conversation.read', conversationId, seq: readSeq }, { except });
+    }
+    if (move.readFrom.length + move.deliveredFrom.length === 0) continue;
+    await tellSenders(ctx, move);
+    if (move.isGroup) groupIds.add(conversationId);
+  }
+  for (const conversationId of groupIds) await reportGroupProgress(ctx, conversationId);
+  const accepted = new Set(moves.map(keyOf));
+  return receipts.map((receipt) => accepted.has(keyOf(receipt)));
+}
+
+const storeOf = perServer((ctx) => createBatcher((receipts) => storeReceipts(ctx, receipts), { restMs: COALESCE_MS }));
+
+/** Takes `{ conversationId, userId, status, seq, connectionId? }`. Cursors never go back, nor past the last message. */
+export async function recordReceipt(ctx, receipt) {
+  if (!(await storeOf(ctx)(receipt))) throw refusalOf('not_a_member');
+}
