@@ -1,4 +1,5 @@
 import accounts from './accounts/index.js';
+import chat from './chat/index.js';
 import market from './market/index.js';
 import media from './media/index.js';
 import moderation from './moderation/index.js';
@@ -6,4 +7,4 @@ import notifications from './notifications/index.js';
 import places from './places/index.js';
 
 // A module imports only those before it.
-export const MODULES = [media, accounts, places, notifications, moderation, market];
+export const MODULES = [media, accounts, places, notifications, moderation, chat, market];

@@ -1,32 +1,31 @@
 import { alertKindOf } from '../../../domain/chat/messages.js';
-import { decideAlerts } from '../notifications/decide.js';
+import { loadDecider } from '../notifications/decide.js';
 import { presentMessage } from './message-rows.js';
 import { rosterOf } from './rosters.js';
 
 const readersOf = ({ members }, { seq }) =>
   members.filter(({ joinedSeq }) => joinedSeq < seq).map(({ userId }) => userId);
 
-/** Sends a committed message to every member's devices, `except` the connection that it came from. */
-export async function deliverNew(ctx, row, { membersRev, except }) {
-  const roster = await rosterOf(ctx, row.conversationId, membersRev);
-  const message = presentMessage(row, roster);
-  const readerIds = readersOf(roster, row);
-  const otherIds = readerIds.filter((userId) => userId !== row.senderId);
+/**
+ * Sends committed messages, in order, to every member's devices. Each is `{ row, membersRev, except? }`, where `except`
+ * is the connection that it came from. Everyone's notification settings are read at once.
+ */
+export async function deliverNew(ctx, stored) {
+  const rosters = await Promise.all(stored.map(({ row, membersRev }) => rosterOf(ctx, row.conversationId, membersRev)));
+  const readers = stored.map(({ row }, at) => readersOf(rosters[at], row));
+  const decide = await loadDecider(ctx, [...new Set(readers.flat())]);
 
-  const alertKind = alertKindOf(message, roster.type);
-  const decisions =
-    alertKind &&
-    (await decideAlerts(ctx, otherIds, { ...alertKind, muteId: row.conversationId, mentionIds: message.mentionIds }));
-  const isAlerted = (userId) => Boolean(decisions?.get(userId)?.alert);
-
-  const send = (userIds, alert) => {
-    if (userIds.length > 0) ctx.sockets.send(userIds, { type: 'message.new', ...message, alert }, { except });
-  };
-  send(readerIds.filter(isAlerted), true);
-  send(
-    readerIds.filter((userId) => !isAlerted(userId)),
-    false,
-  );
+  stored.forEach(({ row, except }, at) => {
+    const message = presentMessage(row, rosters[at]);
+    const alertKind = alertKindOf(message, rosters[at].type);
+    const cause = alertKind && { ...alertKind, muteId: row.conversationId, mentionIds: message.mentionIds };
+    const [alerted, spared] = [[], []];
+    for (const userId of readers[at]) {
+      (cause && userId !== row.senderId && decide(userId, cause).alert ? alerted : spared).push(userId);
+    }
+    if (alerted.length > 0) ctx.sockets.send(alerted, { type: 'message.new', ...message, alert: true });
+    if (spared.length > 0) ctx.sockets.send(spared, { type: 'message.new', ...message, alert: false }, { except });
+  });
 }
 
 /** Sends a message again after it has changed. Members get the same frame unless their own reactions differ. */

@@ -44,7 +44,7 @@ export function postMessage(ctx, conversationId, { id = randomUUID(), senderId, 
     if (refusal) throw refusalOf(refusal);
     if (isRepeat) return id;
     const stored = await findMessage(ctx, id);
-    await afterCommit(ctx, (ctx) => deliverNew(ctx, stored, { membersRev }));
+    await afterCommit(ctx, (ctx) => deliverNew(ctx, [{ row: stored, membersRev }]));
     return id;
   });
 }

@@ -77,14 +77,20 @@ export async function ensureAdmin(ctx, conversationId, formerId) {
     .limit(1)
     .executeTakeFirst();
   // An empty group must not be joined through an old link.
-  if (!first) await ctx.db.updateTable('conversations').set({ inviteCode: null }).where('id', '=', conversationId).execute();
+  if (!first)
+    await ctx.db.updateTable('conversations').set({ inviteCode: null }).where('id', '=', conversationId).execute();
   if (!first || first.isAdmin) return;
   await setAdmin(ctx, conversationId, first.userId, true);
   await postLine(ctx, conversationId, 'admin_succeeded', { userIds: [first.userId] });
 }
 
 export async function dismiss(ctx, { id: conversationId, type }, userId, actorId = userId) {
-  await updateMember(ctx, conversationId, userId, { hasLeft: true, wasRemoved: actorId !== userId, isAdmin: false, pinnedAt: null });
+  await updateMember(ctx, conversationId, userId, {
+    hasLeft: true,
+    wasRemoved: actorId !== userId,
+    isAdmin: false,
+    pinnedAt: null,
+  });
   await noteMembersChanged(ctx, conversationId);
   if (type === 'group') {
     await postLine(ctx, conversationId, actorId === userId ? 'left' : 'removed', { actorId, userIds: [userId] });

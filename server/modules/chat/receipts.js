@@ -118,7 +118,8 @@ async function tellSenders(ctx, { conversationId, userId, isGroup, deliveredSeq,
   if (members.length > CHAT_LIMITS.groupSizeForEachReceipt) return;
   const isMember = (senderId) => !isGroup || members.some((member) => member.userId === senderId);
   const tell = (senderIds, status, seq) =>
-    senderIds.length > 0 && ctx.sockets.send(senderIds.filter(isMember), statusFrame(conversationId, userId, status, seq));
+    senderIds.length > 0 &&
+    ctx.sockets.send(senderIds.filter(isMember), statusFrame(conversationId, userId, status, seq));
   tell(readFrom, 'read', readSeq);
   tell(deliveredFrom, 'delivered', deliveredSeq);
 }

@@ -1,3 +1,4 @@
+import { isTimeZone } from '../../../domain/dates.js';
 import { CHAT_LIMITS } from '../../../domain/limits/chat.js';
 import { badField } from '../../core/refusal.js';
 import * as s from '../../core/schema.js';
@@ -15,15 +16,12 @@ const settings = { title, photoUrl: s.nullable(s.mediaUrl), timeZone: s.text(60)
 const invite = s.record({ code: s.nullable(s.string) });
 
 function checkTimeZone({ timeZone }) {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-  } catch {
+  if (timeZone !== undefined && !isTimeZone(timeZone))
     throw badField('timeZone', 'field_invalid', { field: 'timeZone' });
-  }
 }
 
 function startConversation(ctx, user, { type, ...fields }) {
-  if (fields.timeZone !== undefined) checkTimeZone(fields);
+  checkTimeZone(fields);
   const memberIds = [...new Set(fields.memberIds)].filter((id) => id !== user.id);
   if (type === 'group') return createGroup(ctx, user, { ...fields, memberIds });
   if (memberIds.length > 1) throw badField('memberIds', 'direct_needs_one_person');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isGif, isSticker } from '../../../domain/expressions.js';
 import { badField } from '../../core/refusal.js';
 import { attachMedia } from '../media/access.js';
 import { createBatcher } from './batcher.js';
@@ -11,11 +12,27 @@ import { resolveSharedCard } from './shared-cards.js';
 import { perServer } from './state.js';
 
 const MEDIA_KINDS = { image: 'picture', voice: 'audio' };
+const IS_EXPRESSION = { sticker: isSticker, gif: isGif };
 
-const storeOf = perServer((ctx) => createBatcher((rows) => appendMessages(ctx, rows, { isFromUsers: true })));
+async function storeBatch(ctx, sends) {
+  const rows = sends.map(({ row }) => row);
+  const outcomes = await appendMessages(ctx, rows, { isFromUsers: true });
+  const stored = outcomes.flatMap(({ refusal, isRepeat, seq, rev, sentAt, membersRev, alertAs }, at) => {
+    if (refusal || isRepeat) return [];
+    const { row, except } = sends[at];
+    Object.assign(row, { seq, rev, sentAt }, alertAs && { details: { ...row.details, alertAs } });
+    return { row, membersRev, except };
+  });
+  // They are stored whatever happens next, and those who miss them live will fetch them.
+  await deliverNew(ctx, stored).catch((error) => ctx.log.error({ err: error }, 'Messages could not be passed on'));
+  return outcomes;
+}
+
+const storeOf = perServer((ctx) => createBatcher((sends) => storeBatch(ctx, sends)));
 
 function checkBody({ kind, body }) {
-  if (['text', 'sticker', 'gif'].includes(kind) && !body.trim()) throw badField('body', 'message_empty');
+  if (kind === 'text' && !body.trim()) throw badField('body', 'message_empty');
+  if (IS_EXPRESSION[kind]?.(body) === false) throw badField('body', 'unknown_expression');
 }
 
 async function mediaDetails(ctx, user, { kind, mediaUrl, durationMs }) {
@@ -33,7 +50,7 @@ async function replyDetails(ctx, user, { conversationId, replyToId }) {
 }
 
 /** Drops those who are not in the conversation: one may have left while the message waited on the phone. */
-export async function mentionsAmongMembers(ctx, conversationId, mentionIds) {
+async function mentionsAmongMembers(ctx, conversationId, mentionIds) {
   const { members } = await rosterOf(ctx, conversationId);
   return members.map(({ userId }) => userId).filter((userId) => mentionIds.includes(userId));
 }
@@ -65,16 +82,9 @@ export async function prepareMessage(ctx, user, draft) {
 
 /** Stores a prepared row and passes it on. Resolves to `{ row, isRepeat }` once it is committed. */
 export async function storeMessage(ctx, row, { except } = {}) {
-  const { refusal, isRepeat, seq, rev, sentAt, membersRev, alertAs } = await storeOf(ctx)(row);
+  const { refusal, isRepeat } = await storeOf(ctx)({ row, except });
   if (refusal) throw refusalOf(refusal);
-  if (isRepeat) return { row: await findMessage(ctx, row.id), isRepeat };
-
-  Object.assign(row, { seq, rev, sentAt }, alertAs && { details: { ...row.details, alertAs } });
-  // It is stored whatever happens next, and those who miss it live will fetch it.
-  await deliverNew(ctx, row, { membersRev, except }).catch((error) =>
-    ctx.log.error({ err: error }, 'A stored message could not be passed on'),
-  );
-  return { row, isRepeat };
+  return { row: isRepeat ? await findMessage(ctx, row.id) : row, isRepeat };
 }
 
 export async function presentToSender(ctx, row) {

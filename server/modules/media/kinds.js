@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { preparePicture } from './pictures.js';
+import { prepareVoice } from './voice.js';
 
 const keepAs =
   (contentType) =>
@@ -10,6 +11,8 @@ export const PURPOSES = ['public', 'chat', 'credential'];
 /** What may be uploaded, by its real type. `prepare` gives `{ content, contentType, thumbnail?, details? }`. */
 const KINDS = [
   { kind: 'picture', types: /^image\/(jpeg|png|webp|gif|avif|hei[cf])$/, purposes: PURPOSES, prepare: preparePicture },
+  // Recorders write sound into containers that are named for video.
+  { kind: 'audio', types: /^(audio\/|video\/(webm|mp4|3gpp)$)/, purposes: ['chat'], prepare: prepareVoice },
   { kind: 'document', types: /^application\/pdf$/, purposes: ['credential'], prepare: keepAs('application/pdf') },
 ];
 

@@ -20,7 +20,8 @@ const PLAYS_AS_IT_IS = {
 function waveformOf(samples) {
   const count = samples.length / 2;
   const energy = new Array(waveformBars).fill(0);
-  for (let at = 0; at < count; at++) energy[Math.floor((at * waveformBars) / count)] += samples.readInt16LE(2 * at) ** 2;
+  for (let at = 0; at < count; at++)
+    energy[Math.floor((at * waveformBars) / count)] += samples.readInt16LE(2 * at) ** 2;
   const loudest = Math.max(...energy, 1);
   return energy.map((value) => Math.round(100 * Math.sqrt(value / loudest)));
 }
