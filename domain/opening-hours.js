@@ -1,24 +1,15 @@
 import { countryPack } from './countries.js';
+import { minutesIn, todayIn, weekdayOf } from './dates.js';
 
 export const MINUTES_A_DAY = 24 * 60;
 /** Monday is 1, as in ISO 8601. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-const clocks = new Map();
-const clockOf = (timeZone) => {
-  const fields = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' };
-  if (!clocks.has(timeZone)) {
-    clocks.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, hour12: false, ...fields }));
-  }
-  return clocks.get(timeZone);
-};
-
-/** The wall clock in a country: `{date: 'YYYY-MM-DD', weekday, minute}`, counting minutes from midnight. */
+/** The wall clock in a country: `{date, weekday, minute}`, counting minutes from midnight. */
 export const localClock = (moment, country) => {
-  const shown = clockOf(countryPack(country).timeZone).format(new Date(moment));
-  const [month, day, year, hour, minute] = shown.match(/\d+/g).map(Number);
-  const date = new Date(Date.UTC(year, month - 1, day));
-  return { date: date.toISOString().slice(0, 10), weekday: date.getUTCDay() || 7, minute: (hour % 24) * 60 + minute };
+  const [{ timeZone }, instant] = [countryPack(country), new Date(moment)];
+  const date = todayIn(timeZone, instant);
+  return { date, weekday: weekdayOf(date) || 7, minute: minutesIn(timeZone, instant) };
 };
 
 /** `hours` is `{days, opens, closes}`. Closing at or before the opening time means closing on the next day. */

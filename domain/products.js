@@ -1,3 +1,4 @@
+import { tidyNumberText } from './digits.js';
 import { MARKET_LIMITS } from './limits/market.js';
 import { foldForSearch } from './text.js';
 
@@ -18,6 +19,16 @@ export const isAvailable = ({ isArchived, isSoldOut, stock }) => !isArchived && 
 /** An artwork is usually the only one, which is no reason to warn. */
 export const isLowOnStock = ({ isArchived, isArtwork, stock }) =>
   !isArchived && !isArtwork && stock !== null && stock <= MARKET_LIMITS.lowStock;
+
+/** A typed count: `{stock}`, which is null for a blank, or `{error, params}`. */
+export const parseStock = (input) => {
+  const text = tidyNumberText(String(input));
+  if (!text) return { stock: null };
+  // Spreadsheets write 1,200 and 12.00.
+  const [, figures] = /^(\d+|[1-9]\d{0,2}(?:[ ,.'’]\d{3})+)(?:[.,]00?)?$/.exec(text) ?? [];
+  const stock = figures && Number(figures.replace(/\D/g, ''));
+  return stock <= MARKET_LIMITS.stock ? { stock } : { error: 'stock_unreadable', params: { max: MARKET_LIMITS.stock } };
+};
 
 /** A step up starts the count of a product that had none; a step down leaves it uncounted. */
 export const steppedStock = (stock, by) =>

@@ -1,8 +1,10 @@
 import { followAccounts } from '../accounts/lifecycle.js';
 import { registerTarget } from '../moderation/targets.js';
 import { registerAlertKinds } from '../notifications/kinds.js';
+import { addCatalogueFileRoute } from './catalogue-file-route.js';
 import { startDiscovery } from './discovery/index.js';
 import { alertLowStock } from './low-stock.js';
+import { addPublicPages } from './public/routes.js';
 import { addProductRoutes, addStallRoutes } from './routes.js';
 import { reportedProducts, reportedStalls, sellerAccounts } from './takedowns.js';
 
@@ -15,5 +17,7 @@ export default function market(app, ctx) {
 
   addStallRoutes(app, ctx);
   addProductRoutes(app, ctx);
+  addCatalogueFileRoute(app, ctx);
+  addPublicPages(app, ctx);
   startDiscovery(app, ctx);
 }
