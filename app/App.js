@@ -3,12 +3,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import GestureRoot from './src/components/GestureRoot';
 import Themed from './src/components/Themed';
+import { setUpBackground } from './src/controllers/background';
 import { queryClient } from './src/controllers/queries';
 import { startRuntime } from './src/controllers/runtime';
 import { deferSharedChunk } from './src/helpers/shared-chunk';
 import Root from './src/navigation/Root';
 
 deferSharedChunk();
+setUpBackground();
 startRuntime();
 
 const App = () => (

@@ -3,6 +3,8 @@ const { APP_ID = 'org.africansocialcommerce.app', BUGSNAG_API_KEY, EXPO_PUBLIC_S
 const CAMERA = 'Take photos for your chats and your stall, and show your face in video calls.';
 const MICROPHONE = 'Record voice notes and talk in calls.';
 const LOCATION = 'Place your pin and find what is near you.';
+const STAY_REACHABLE =
+  'Keeps the connection for orders, messages and calls open, if the user asks. There is no push service.';
 
 const secureHost = EXPO_PUBLIC_SERVER_URL?.startsWith('https:') && new URL(EXPO_PUBLIC_SERVER_URL).hostname;
 const plainServer = Boolean(EXPO_PUBLIC_SERVER_URL?.startsWith('http:'));
@@ -28,10 +30,12 @@ module.exports = {
     permissions: ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'POST_NOTIFICATIONS'],
     blockedPermissions: [
       'ACCESS_BACKGROUND_LOCATION',
+      'ACCESS_NOTIFICATION_POLICY',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_AUDIO',
       'READ_MEDIA_IMAGES',
       'READ_MEDIA_VIDEO',
+      'SCHEDULE_EXACT_ALARM',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_CONTACTS',
       'WRITE_EXTERNAL_STORAGE',
@@ -62,6 +66,15 @@ module.exports = {
     ['expo-localization', { supportsRTL: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          icons: [{ name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' }],
+          foregroundService: { types: ['specialUse'], specialUseSubtype: STAY_REACHABLE },
+        },
+      },
+    ],
     ['@config-plugins/react-native-webrtc', { cameraPermission: CAMERA, microphonePermission: MICROPHONE }],
   ],
   extra: { serverUrl: EXPO_PUBLIC_SERVER_URL, bugsnag: { apiKey: BUGSNAG_API_KEY } },

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { buildFonts } from './web/fonts.js';
+import { buildServiceWorker } from './web/service-worker.js';
 
 const APP = path.join(import.meta.dirname, '../app');
 const STAGING = path.join(APP, 'dist/web');
@@ -46,6 +47,7 @@ const precompress = async () => {
 await buildFonts();
 exportApp();
 await deferSharedChunk();
+await buildServiceWorker(STAGING);
 if (!quick) await precompress();
 // Swapped in last, so that a failed build leaves the one before it in place.
 await rm(WEB, { recursive: true, force: true });

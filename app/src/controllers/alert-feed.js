@@ -69,7 +69,7 @@ onSession(() => {
   if (socket.isReady()) sync();
   return () => {
     stops.forEach((stop) => stop());
-    useAlertStage.setState({ banner: null, linkToOpen: null });
+    useAlertStage.setState({ banner: null });
     return cancelAllAlerts();
   };
 });

@@ -3,6 +3,7 @@ import { TEST_KIND } from '../../../domain/notifications/modules.js';
 import { moduleSettings } from '../../../domain/notifications/settings.js';
 import { reportCrash } from '../helpers/crashes';
 import { t } from '../helpers/i18n';
+import { openPath } from '../helpers/links';
 import { cancelAlert, displayAlert, nudge } from '../helpers/system-alerts';
 import { useAlertMemory, useAlertStage, useReminders } from '../repository/alerts';
 import { useConnection } from '../repository/connection';
@@ -90,7 +91,7 @@ const collapse = (settings, module, alerts) => {
   }
   const tag = `summary/${module}`;
   byLink.forEach(([link, group]) => addWaiting(link, tag, group));
-  const link = alerts.some(({ inboxId }) => inboxId) ? `/notifications?module=${module}` : '/chats';
+  const link = alerts.some(({ inboxId }) => inboxId) ? `/notifications?module=${module}` : '/';
   const title = t(`notifications.modules.${module}`);
   const body = t('notifications.missed', { count: alerts.length });
   return [{ tag, module, link, title, body, sound: moduleSettings(settings, module).sound }];
@@ -152,5 +153,7 @@ export const setOpenScreen = (screen) => {
 
 export const dismissBanner = () => useAlertStage.setState({ banner: null });
 
-/** The link waits until the navigation is ready for it, as after a cold start. */
-export const openAlert = (link) => useAlertStage.setState({ banner: null, linkToOpen: link });
+export const openAlert = (link) => {
+  dismissBanner();
+  openPath(link);
+};

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { offlineError } from '../helpers/api-error';
 import { useConnection } from '../repository/connection';
+import { offerNotifications } from './alert-permission';
 import { api } from './client';
 import { settingsSent } from './notification-settings';
 import { useList, useResource } from './queries';
@@ -35,6 +36,7 @@ export const useSendTest = () =>
   useMutation({
     mutationFn: async (module) => {
       if (!useConnection.getState().online) throw offlineError();
+      await offerNotifications();
       await settingsSent();
       return api.post('/notifications/test', { module });
     },

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { NOTIFICATION_LIMITS } from '../../../domain/limits/notifications.js';
 import {
   activeMute,
   DEFAULT_SETTINGS,
@@ -92,7 +93,8 @@ export const changeModule = (module, changes) => queue('module', { module, ...ch
 export const changeSettings = (changes) => queue('general', changes);
 
 /** `{id, name, until, mentionsOnly}`; `until: null` is for always. */
-export const mute = (muted) => queue('mute', muted);
+export const mute = ({ name = '', ...muted }) =>
+  queue('mute', { ...muted, name: [...name].slice(0, NOTIFICATION_LIMITS.muteNameLength).join('') });
 
 export const unmute = (id) => queue('unmute', { id });
 

@@ -21,3 +21,5 @@ export const setStayReachable = async (stayReachable) => {
   if (stayReachable && (await checkPermission()) === 'unasked') await askPermission();
   useReachability.setState({ stayReachable, offerDismissed: true });
 };
+
+export const dismissReachableOffer = () => useReachability.setState({ offerDismissed: true });

@@ -1,8 +1,10 @@
 import { keepAppOffline } from '../helpers/offline-shell';
+import { toastError } from '../helpers/toast';
 import { useConnection } from '../repository/connection';
 import { loadDeviceSettings } from '../repository/device-settings';
 import { pruneMedia } from '../repository/files';
 import { useSession, watchSavedSession } from '../repository/session';
+import { onStorageFailure } from '../repository/storage';
 import { refreshMe, revokeEndedSessions } from './accounts';
 import { onUnauthorized } from './client';
 import { watchConnection } from './connection';
@@ -38,6 +40,7 @@ const onBackOnline = () => {
 };
 
 const start = async () => {
+  onStorageFailure(toastError);
   watchConnection();
   onUnauthorized(expireSession);
   socket.on('unauthorized', expireSession);

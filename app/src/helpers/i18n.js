@@ -31,6 +31,10 @@ export const setLanguage = async (language) => {
 
 export const currentLanguage = () => i18next.language;
 
+/** For code that runs behind the screens, which may start before there are any words. */
+export const languageLoaded = async () =>
+  currentLanguage() ?? new Promise((resolve) => i18next.on('languageChanged', resolve));
+
 export const isRightToLeft = () => writingOf(currentLanguage()).direction === 'rtl';
 
 /** For code outside components. Components take `t` from `useTranslation`, which follows a change of language. */

@@ -1,6 +1,6 @@
 export const ALERT_PLATFORM = 'web';
 
-const ICON = '/app/icon.svg';
+const ICON = '/app/icon.png';
 const displayed = new Map();
 let openLink = () => {};
 

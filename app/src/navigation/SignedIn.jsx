@@ -1,5 +1,6 @@
 import {
   getActionFromState,
+  getPathFromState,
   getStateFromPath,
   NavigationContainer,
   useNavigationContainerRef,
@@ -7,6 +8,8 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import CrashBoundary from '../components/CrashBoundary';
+import AlertBanner from '../components/notifications/AlertBanner';
+import { setOpenScreen } from '../controllers/alerts';
 import { forgetAddress, HAS_ADDRESS_BAR } from '../helpers/incoming-links';
 import { useWantedPath } from '../helpers/links';
 import { useOnline } from '../repository/connection';
@@ -54,12 +57,22 @@ const SignedIn = () => {
 
   useEffect(() => () => void (useSession.getState().status === 'signedOut' && forgetAddress()), []);
 
+  const reportScreen = () => setOpenScreen(getPathFromState(navigator.getRootState(), LINKS).replace(/^\/app\/?/, '/'));
+  useEffect(() => void (ready && reportScreen()));
+
   return (
-    <NavigationContainer ref={navigator} linking={LINKING} onReady={() => setReady(true)} {...useNavigationLook()}>
+    <NavigationContainer
+      onStateChange={reportScreen}
+      ref={navigator}
+      linking={LINKING}
+      onReady={() => setReady(true)}
+      {...useNavigationLook()}
+    >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Home" component={Home} />
         {SCREENS}
       </Stack.Navigator>
+      <AlertBanner />
     </NavigationContainer>
   );
 };

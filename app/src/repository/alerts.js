@@ -20,5 +20,5 @@ export const useReminders = createUserStore('reminders', () => ({ sets: {}, hand
 
 export const useReachability = createUserStore('reachability', () => ({ stayReachable: false, offerDismissed: false }));
 
-/** The path of the open screen, the banner over it, and the link of a tapped alert that is yet to be opened. */
-export const useAlertStage = create(() => ({ screen: null, banner: null, linkToOpen: null }));
+/** The path of the open screen, and the banner over it. */
+export const useAlertStage = create(() => ({ screen: null, banner: null }));

@@ -1,6 +1,6 @@
+import { isTimeZone } from '../../../domain/dates.js';
 import { NOTIFICATION_LIMITS } from '../../../domain/limits/notifications.js';
 import { NOTIFICATION_MODULES } from '../../../domain/notifications/modules.js';
-import { isTimeZone } from '../../../domain/notifications/quiet-hours.js';
 import {
   isKindOn,
   moduleSettings,

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { formatPhone } from '../../../../domain/phone.js';
 import Avatar from '../../components/Avatar';
 import { confirm } from '../../components/dialogs';
+import InboxButton from '../../components/notifications/InboxButton';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
@@ -27,7 +28,7 @@ const More = ({ navigation }) => {
   };
 
   return (
-    <Screen title={t('tabs.more')} start={null}>
+    <Screen title={t('tabs.more')} start={null} actions={<InboxButton />}>
       <ScrollView contentContainerClassName="pb-4">
         <View className="flex-row items-center gap-4 p-4">
           <Avatar name={me.name} url={me.photoUrl} size={64} />

@@ -4,4 +4,4 @@
 export const TILES = [];
 
 /** Settings and the like, as rows. */
-export const ROWS = [];
+export const ROWS = [{ icon: 'notifications-outline', label: 'notifications.title', route: 'NotificationSettings' }];
