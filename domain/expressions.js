@@ -1,5 +1,6 @@
 // Our own emoji, stickers and GIFs. Ids travel in messages, so an id is never renamed or reused.
 // The greetings are model-made; no native speaker has reviewed them.
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export const REGIONS = ['east', 'west', 'north', 'central', 'southern'];
 
@@ -43,7 +44,7 @@ const EMOJI = {
   isicholo: ['southern', '👑'],
 };
 
-/** `name: [lettering, meaning]`. The meaning is the string `picker.meanings.<meaning>`. */
+/** `name: [lettering, meaning, countries that see it first?]`. The meaning is the string `picker.meanings.<meaning>`. */
 const PACKS = {
   east: {
     mambo: ['Mambo!', 'hello'],
@@ -56,23 +57,23 @@ const PACKS = {
     nakupenda: ['Nakupenda', 'love'],
     polepole: ['Pole pole', 'slowly'],
     lala: ['Lala salama', 'night'],
-    selam: ['Selam!', 'hello'],
-    webale: ['Webale nnyo', 'thanks'],
+    selam: ['Selam!', 'hello', 'ET ER'],
+    webale: ['Webale nnyo', 'thanks', 'UG'],
     nimetuma: ['Nimetuma!', 'paid'],
   },
   west: {
     howfar: ['How far?', 'howAreYou'],
     wahala: ['No wahala', 'noProblem'],
     ese: ['Ẹ ṣé o!', 'thanks'],
-    akwaaba: ['Akwaaba', 'welcome'],
+    akwaaba: ['Akwaaba', 'welcome', 'GH'],
     chop: ['Come chop', 'eat'],
     abeg: ['Abeg', 'please'],
     oya: ['Oya!', 'letsGo'],
     come: ['I dey come', 'coming'],
-    chale: ['Ei, chale!', 'shock'],
-    nangadef: ['Nanga def?', 'howAreYou'],
-    sannu: ['Sannu', 'hello'],
-    onditquoi: ['On dit quoi ?', 'howAreYou'],
+    chale: ['Ei, chale!', 'shock', 'GH'],
+    nangadef: ['Nanga def?', 'howAreYou', 'SN GM'],
+    sannu: ['Sannu', 'hello', 'NE'],
+    onditquoi: ['On dit quoi ?', 'howAreYou', 'CI BF ML GN TG BJ'],
     laff: ['Laff wan kill me', 'laughing'],
   },
   north: {
@@ -80,14 +81,14 @@ const PACKS = {
     sabah: ['صباح الخير', 'morning'],
     shukran: ['شكراً', 'thanks'],
     mabrouk: ['مبروك', 'congratulations'],
-    yalla: ['يلا بينا', 'letsGo'],
+    yalla: ['يلا بينا', 'letsGo', 'EG'],
     inshallah: ['إن شاء الله', 'godWilling'],
-    maalesh: ['معلش', 'noProblem'],
+    maalesh: ['معلش', 'noProblem', 'EG SD'],
     habibi: ['حبيبي', 'love'],
-    labas: ['لاباس؟', 'howAreYou'],
-    bessaha: ['بالصحة', 'eat'],
+    labas: ['لاباس؟', 'howAreYou', 'MA DZ TN MR'],
+    bessaha: ['بالصحة', 'eat', 'MA DZ TN'],
     tesbah: ['تصبح على خير', 'night'],
-    azul: ['Azul!', 'hello'],
+    azul: ['Azul!', 'hello', 'MA DZ'],
     hahaha: ['ههههه', 'laughing'],
   },
   central: {
@@ -95,19 +96,19 @@ const PACKS = {
     matondo: ['Matondo', 'thanks'],
     sango: ['Sango nini ?', 'howAreYou'],
     malamu: ['Malamu', 'great'],
-    ashia: ['Ashia', 'sorry'],
-    ensemble: ['On est ensemble', 'together'],
+    ashia: ['Ashia', 'sorry', 'CM'],
+    ensemble: ['On est ensemble', 'together', 'CM TD CF'],
     koya: ['Nazali koya', 'coming'],
     bolingo: ['Bolingo', 'love'],
     sape: ['Bien sapé !', 'stylish'],
     tobina: ['Tobina !', 'dance'],
-    ekie: ['Ékié !', 'shock'],
-    mbolo: ['Mbolo !', 'hello'],
-    fixe: ['Tá fixe!', 'great'],
+    ekie: ['Ékié !', 'shock', 'CM'],
+    mbolo: ['Mbolo !', 'hello', 'GA GQ'],
+    fixe: ['Tá fixe!', 'great', 'AO ST'],
   },
   southern: {
     sawubona: ['Sawubona', 'hello'],
-    dumela: ['Dumela', 'hello'],
+    dumela: ['Dumela', 'hello', 'BW LS'],
     sharp: ['Sharp sharp', 'great'],
     eish: ['Eish!', 'ohNo'],
     yebo: ['Yebo!', 'yes'],
@@ -116,8 +117,8 @@ const PACKS = {
     haibo: ['Haibo!', 'shock'],
     nownow: ['Now now', 'coming'],
     halala: ['Halala!', 'congratulations'],
-    mhoro: ['Mhoro!', 'hello'],
-    zikomo: ['Zikomo', 'thanks'],
+    mhoro: ['Mhoro!', 'hello', 'ZW'],
+    zikomo: ['Zikomo', 'thanks', 'MW ZM'],
     laduma: ['Laduma!', 'goal'],
   },
 };
@@ -125,7 +126,13 @@ const PACKS = {
 export const CUSTOM_EMOJI = Object.entries(EMOJI).map(([id, [region]]) => ({ id, region }));
 
 export const STICKERS = Object.entries(PACKS).flatMap(([region, pack]) =>
-  Object.entries(pack).map(([name, [lettering, meaning]]) => ({ id: `${region}-${name}`, region, lettering, meaning })),
+  Object.entries(pack).map(([name, [lettering, meaning, homes = '']]) => ({
+    id: `${region}-${name}`,
+    region,
+    lettering,
+    meaning,
+    homes: homes.split(' '),
+  })),
 );
 
 /** Each one's name is the string `picker.gifs.<id>`. */
@@ -148,3 +155,10 @@ export const splitEmojiText = (text) =>
 
 /** For places that cannot draw pictures, such as notifications. */
 export const plainEmojiText = (text) => text.replace(new RegExp(SHORTCODE, 'g'), (_, id) => EMOJI[id][1]);
+
+/** What the picker's backspace leaves: one of our emoji goes whole, like any other character. */
+export const dropLastCharacter = (text) => {
+  const last = splitEmojiText(text).at(-1);
+  if (!last) return text;
+  return text.slice(0, -(last.emoji ? shortcode(last.emoji) : [...splitGraphemes(last.text)].at(-1)).length);
+};

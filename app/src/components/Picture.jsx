@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMediaUri } from '../controllers/media';
+import { bundledPicture } from '../helpers/pictures';
 import Icon from './Icon';
 
 const thumbnailOf = (url) => (url?.startsWith('/media/') ? `${url}?size=thumb` : url);
@@ -28,7 +29,7 @@ const Picture = ({ url, thumb, isPrivate, label, icon = 'image-outline', classNa
         <Icon name={icon} size={24} color="idle" />
       ) : (
         <Image
-          source={uri}
+          source={bundledPicture(url) ?? uri}
           alt={label ?? ''}
           accessibilityLabel={label ?? ''}
           accessible={Boolean(label)}

@@ -4,7 +4,7 @@ import { FEZ, MOKOROTLO } from './headwear.js';
 import { head } from './person.js';
 import { produce } from './produce.js';
 import { at, both, box, dot, fill, inside, line, oval, pick, scatter, shape, times, turn } from './svg.js';
-import { KENTE, wax, zigzag } from './textiles.js';
+import { wax, zigzag } from './textiles.js';
 import { DHOW, KEKE, minibus, motorbike, PIROGUE } from './vehicles.js';
 import { riceGrains, steam, WARES } from './wares.js';
 
