@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { stallPagePath } from '../../../../../domain/stalls.js';
+import IconButton from '../../../components/IconButton';
+import CartBar from '../../../components/orders/CartBar';
+import Resource from '../../../components/Resource';
+import Screen from '../../../components/Screen';
+import { useStallCart } from '../../../controllers/cart';
+import { useStall } from '../../../controllers/discovery';
+import { SERVER_URL } from '../../../helpers/settings';
+import { shareText } from '../../../helpers/share';
+import StallBody from './StallBody';
+
+const Stall = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const { stallId } = route.params;
+  const query = useStall(stallId);
+  const stall = query.data;
+  const { count } = useStallCart(stallId);
+
+  const actions = stall && (
+    <>
+      <IconButton
+        icon="search"
+        label={t('discovery.searchStall')}
+        onPress={() => navigation.push('MarketSearch', { stallId })}
+      />
+      <IconButton
+        icon="share-social-outline"
+        label={t('common.share')}
+        onPress={() => shareText(`${stall.name}\n${SERVER_URL}${stallPagePath(stallId)}`)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={stall?.name} actions={actions} footer={count > 0 && <CartBar stallId={stallId} />}>
+      <Resource query={query}>{() => <StallBody key={stallId} stall={stall} />}</Resource>
+    </Screen>
+  );
+};
+
+export default Stall;
