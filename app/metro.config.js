@@ -13,6 +13,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (PAPER_ICON_FONTS.test(name)) {
     return { type: 'sourceFile', filePath: path.join(__dirname, 'src/components/PaperIcon.jsx') };
   }
+  if (name === 'expo-application') {
+    return { type: 'sourceFile', filePath: path.join(__dirname, 'src/helpers/native-build.js') };
+  }
   // A library that domain/ imports comes from the app's node_modules, never the server's, so it is bundled once.
   const sharedCodeWantsLibrary = !name.startsWith('.') && !context.originModulePath.startsWith(__dirname);
   const origin = sharedCodeWantsLibrary ? { ...context, originModulePath: path.join(__dirname, 'index.js') } : context;

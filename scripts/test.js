@@ -41,6 +41,7 @@ const PARTS = {
     const postgres = await startPostgres();
     return nodeTests('server', { env: { TEST_DATABASE_URL: postgres.url } }).finally(postgres.stop);
   },
+  cluster: () => nodeTests('cluster', { concurrency: 1 }),
   native: () => node(['scripts/check-native.js']),
 };
 

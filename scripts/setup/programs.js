@@ -10,7 +10,7 @@ const postgresFolders = () =>
 /** What the tests run, by the names that it goes by and the packages that bring it. */
 const PROGRAMS = {
   chromium: {
-    names: [process.env.CHROMIUM, 'chromium', 'chromium-browser', 'google-chrome'],
+    names: [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'],
     apt: ['chromium', 'fonts-noto-core', 'fonts-noto-color-emoji'],
     brew: 'chromium',
   },

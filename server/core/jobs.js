@@ -1,11 +1,13 @@
 import PgBoss from 'pg-boss';
+import { retryDeadlocks } from './database/transaction.js';
 
 const RHYTHMS = { minute: '* * * * *', hour: '17 * * * *' };
 const STOP_WITHIN_MS = 10_000;
 
 /** Deadlines are rows that a sweep looks at; long work is a queued job. Either runs on one node at a time. */
 export function createJobs(pool, log) {
-  const boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+  // Two nodes that start together deadlock while they create the queues.
+  const boss = new PgBoss({ db: { executeSql: (text, values) => retryDeadlocks(() => pool.query(text, values)) } });
   boss.on('error', (error) => log.error({ err: error }, 'The job queue failed'));
   const sweeps = [];
   const queues = new Map();

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { packagePath } from '../../server/core/package-path.js';
-import { startProcess } from '../../scripts/services/process.js';
+import { freePort, startProcess } from '../../scripts/services/process.js';
 
 const COMMAND = packagePath('bin', 'african-social-commerce.js');
 const READY = /Ready at (http:[^\s"]+)/;
@@ -20,4 +20,20 @@ export async function spawnServer({ dataDir, env }, { args = ['demo', '--empty']
     isReady: (output) => READY.test(output),
   });
   return { ...server, url: READY.exec(server.output())[1] };
+}
+
+/** A server that `crash` ends with `kill -9`, and starts again at the same address on the same data. */
+export async function startKillableServer(data) {
+  const port = await freePort();
+  let running = await spawnServer(data, { port });
+  return {
+    ...data,
+    url: running.url,
+    output: () => running.output(),
+    async crash() {
+      await running.stop('SIGKILL');
+      running = await spawnServer(data, { port });
+    },
+    stop: () => running.stop(),
+  };
 }

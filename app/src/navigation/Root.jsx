@@ -4,11 +4,13 @@ import FlashMessage from 'react-native-flash-message';
 import CrashBoundary from '../components/CrashBoundary';
 import DialogHost from '../components/DialogHost';
 import Toast from '../components/Toast';
+import { useNeedsUpdate } from '../controllers/app-version';
 import { useAppLanguage } from '../controllers/language';
 import { isRightToLeft } from '../helpers/i18n';
 import { watchIncomingLinks } from '../helpers/incoming-links';
 import { COLUMN_WIDTH } from '../helpers/tokens';
 import Splash from '../pages/onboarding/Splash';
+import UpdateNeeded from '../pages/onboarding/UpdateNeeded';
 import { useSession } from '../repository/session';
 import Onboarding from './Onboarding';
 import SignedIn from './SignedIn';
@@ -17,13 +19,15 @@ const Root = () => {
   const status = useSession((session) => session.status);
   const userId = useSession(({ user }) => user?.name && user.id);
   const language = useAppLanguage();
+  const needsUpdate = useNeedsUpdate();
   useEffect(watchIncomingLinks, []);
 
   if (status === 'loading' || !language) return <Splash />;
+  const app = status === 'signedIn' && userId ? <SignedIn key={userId} /> : <Onboarding />;
   return (
     <View className="flex-1 items-center bg-quiet" style={{ direction: isRightToLeft() ? 'rtl' : 'ltr' }}>
       <View className="w-full flex-1 overflow-hidden bg-surface" style={{ maxWidth: COLUMN_WIDTH }}>
-        <CrashBoundary>{status === 'signedIn' && userId ? <SignedIn key={userId} /> : <Onboarding />}</CrashBoundary>
+        <CrashBoundary>{needsUpdate ? <UpdateNeeded /> : app}</CrashBoundary>
         <DialogHost />
         <FlashMessage position="top" MessageComponent={Toast} />
       </View>

@@ -3,6 +3,17 @@ import { sql } from 'kysely';
 const DEADLOCK = '40P01';
 const TRIES = 3;
 
+/** PostgreSQL ends a deadlock by rolling one side back whole, so that side can simply run again. */
+export async function retryDeadlocks(run) {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await run();
+    } catch (error) {
+      if (error.code !== DEADLOCK || attempt === TRIES) throw error;
+    }
+  }
+}
+
 /**
  * Runs `work` with a context whose `db` is the transaction. Name that parameter `ctx` too, so that the outer one is out
  * of reach: on the embedded database's one connection, a query outside the open transaction would wait for ever.
@@ -10,18 +21,13 @@ const TRIES = 3;
  */
 export async function inTransaction(ctx, work) {
   if (ctx.onCommit) return work(ctx);
-  for (let attempt = 1; ; attempt++) {
-    const onCommit = [];
-    let result;
-    try {
-      result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, onCommit }));
-    } catch (error) {
-      if (error.code === DEADLOCK && attempt < TRIES) continue;
-      throw error;
-    }
-    for (const effect of onCommit) await runEffect(ctx, effect);
-    return result;
-  }
+  let onCommit;
+  const result = await retryDeadlocks(() => {
+    onCommit = [];
+    return ctx.db.transaction().execute((db) => work({ ...ctx, db, onCommit }));
+  });
+  for (const effect of onCommit) await runEffect(ctx, effect);
+  return result;
 }
 
 // The write stands whatever happens to its effects, so their failure must not be reported as its own.

@@ -40,6 +40,7 @@ export async function describeServer(app, ctx) {
     mode: ctx.config.mode,
     version,
     minAppVersion: ctx.config.minAppVersion,
+    appDownloadUrl: ctx.config.appDownloadUrl,
     countries: ctx.config.countries,
     ...Object.fromEntries(publicSettings.all(ctx)),
   }));
