@@ -55,7 +55,10 @@ export function startDiscovery(app, ctx) {
     '/products',
     s.route({
       summary: 'Search the products on sale',
-      query: s.object({}, { ...filters, stallId: s.id }),
+      query: s.object(
+        {},
+        { ...filters, stallId: s.id, limit: { ...s.paging.limit, default: DISCOVERY_LIMITS.productsAPage } },
+      ),
       result: foundProducts,
     }),
     (request) => searchProducts(ctx, scopeOf(request)),

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { DISCOVERY_LIMITS } from '../../../../domain/limits/discovery.js';
 import { asSynonym, searchWordsOf } from '../search-text.js';
 
@@ -6,12 +7,19 @@ const SHORTEST_CORRECTED = 4;
 const SHORTEST_SYNONYM_START = 4;
 const MOST_CORRECTIONS = 4;
 
+// A word that a market has used is never unlearnt, so it needs checking only once.
+const knownWords = new WeakMap();
+const knownWordsOf = ({ db }) => knownWords.get(db) ?? knownWords.set(db, new LRUCache({ max: 20_000 })).get(db);
+
 /** "Dresses" should find a dress. Every word is matched as a beginning, so the reverse needs nothing. */
 const singular = (word) => word.replace(/(?<=....)es$|(?<=..[^s])s$/u, '');
 
 /** For each word with which nothing in the country's market begins, the words that are one slip away. */
 async function correctionsOf(ctx, country, words) {
-  const doubtful = words.filter((word) => word.length >= SHORTEST_CORRECTED && !/\d/.test(word));
+  const known = knownWordsOf(ctx);
+  const doubtful = words.filter(
+    (word) => word.length >= SHORTEST_CORRECTED && !/\d/.test(word) && !known.get(country + word),
+  );
   if (!doubtful.length) return new Map();
   const { rows } = await sql`
     SELECT typed, ARRAY(
@@ -23,7 +31,9 @@ async function correctionsOf(ctx, country, words) {
     WHERE NOT starts_with(
       coalesce((SELECT min(word) FROM market_words WHERE country = ${country} AND word >= stem COLLATE "C"), ''), stem
     )`.execute(ctx.db);
-  return new Map(rows.map(({ typed, meant }) => [typed, meant]));
+  const corrections = new Map(rows.map(({ typed, meant }) => [typed, meant]));
+  for (const word of doubtful) if (!corrections.has(word)) known.set(country + word, true);
+  return corrections;
 }
 
 // Folded words hold only letters and digits, so none can break out of its quotes.
