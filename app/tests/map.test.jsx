@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { distanceKm } from '../../domain/geo.js';
 import MapView from '../src/components/map/MapView';
 
@@ -13,14 +13,15 @@ const showMap = async (props) => {
     </QueryClientProvider>,
   );
   fireEvent(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: { width: 360, height: 400 } } });
-  await screen.findByLabelText('Scale: 50 km');
+  await waitFor(() => expect(JSON.stringify(screen.toJSON())).toContain('Thika'));
+  expect(screen.getByLabelText('Scale: 50 km')).toBeTruthy();
 };
 
 let clock = 0;
 const touch = (handler, ...xs) => {
   clock += 16;
   const touches = xs.map((pageX) => ({ pageX, pageY: 200 }));
-  const touchHistory = { touchBank: [], numberActiveTouches: xs.length, mostRecentTimeStamp: clock };
+  const touchHistory = { touchBank: [], numberActiveTouches: 0, mostRecentTimeStamp: clock };
   act(() => void screen.getByTestId('map-surface').props[handler]({ nativeEvent: { touches }, touchHistory }));
 };
 

@@ -17,19 +17,19 @@ const loadedOnly = (results) => results.flatMap(({ data }) => data ?? []);
 const useBundled = (queries) => useQueries({ queries, combine: loadedOnly });
 
 /** `{tiles, cities}` for the whole continent, once loaded. */
-export const useOverview = () => useBundled([bundled('overview', async () => (await loadOverview()).default)])[0];
+export const useOverview = () => useBundled([bundled('overview', loadOverview)])[0];
 
 /** The detailed tiles of these names, or null while any is missing. Open sea has no tile. */
 export const useTiles = (names) => {
   const wanted = names.filter((name) => TILE_LOADERS[name]);
   const tiles = useBundled(
-    wanted.map((name) => bundled(name, async () => ({ name, ...(await TILE_LOADERS[name]()).default }))),
+    wanted.map((name) => bundled(name, async () => ({ name, ...(await TILE_LOADERS[name]()) }))),
   );
   return tiles.length === wanted.length ? tiles : null;
 };
 
 const useTowns = (countries) =>
-  useBundled(countries.map((code) => bundled(code, async () => townsFrom(code, (await TOWN_LOADERS[code]()).default))));
+  useBundled(countries.map((code) => bundled(code, async () => townsFrom(code, await TOWN_LOADERS[code]()))));
 
 /** The bundled towns of the countries within `margin` degrees of a pin. */
 export const useTownsAround = (pin, margin) => useTowns(pin ? countriesAround(TOWN_BOXES, pin, margin) : []);
