@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { createLimiter } from '../helpers/limiter';
 import { readEndedTokens, useSession, writeEndedTokens } from '../repository/session';
 import { deviceStorage } from '../repository/storage';
 import { api } from './client';
@@ -7,6 +8,7 @@ import { beginSession, endSession, updateSessionUser } from './session';
 export { useUnsentCount } from './outbox';
 
 const CONFIG = 'config';
+const inTurn = createLimiter(1);
 
 const fetchConfig = async () => {
   try {
@@ -45,17 +47,16 @@ export const refreshMe = () =>
     .then(updateSessionUser)
     .catch(() => {});
 
-/** Ends on the server the sessions that were signed out of on this phone, perhaps while offline. */
-export const revokeEndedSessions = async () => {
-  for (const token of await readEndedTokens()) {
-    const error = await api.post('/auth/sign-out', {}, { token }).then(
-      () => null,
-      (failure) => failure,
-    );
-    if (error && error.status !== 401) return;
-    await writeEndedTokens((await readEndedTokens()).filter((other) => other !== token));
-  }
+const revoke = async (token) => {
+  await api.post('/auth/sign-out', {}, { token }).catch((error) => error.status === 401 || Promise.reject(error));
+  await writeEndedTokens((await readEndedTokens()).filter((other) => other !== token));
 };
+
+/** Ends on the server the sessions that were signed out of on this phone. What fails is tried at the next connection. */
+export const revokeEndedSessions = () =>
+  inTurn(async () => {
+    for (const token of await readEndedTokens()) await revoke(token);
+  }).catch(() => {});
 
 /** Signs out at once, even offline, and wipes the user's things. Warn first if `useUnsentCount()` is above zero. */
 export const signOut = async () => {
