@@ -14,6 +14,7 @@ const rostersOf = perServer(({ bus }) => {
     ttl: 10 * MINUTE,
   });
   bus.subscribe(CHANNEL, ({ conversationId }) => rosters.delete(conversationId));
+  bus.onGap(() => rosters.clear());
   return rosters;
 });
 
