@@ -1,5 +1,6 @@
 // Modules that work with no screen open: outbox kinds, socket listeners, `onSession` and `onWipe` hooks.
 import './alert-feed';
+import './chat/engine';
 import './reminders';
 import './writes';
 
