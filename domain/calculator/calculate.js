@@ -36,10 +36,18 @@ const readToken = (text, language) => {
 
 /** Numbers and signs, with the × that people leave out beside a bracket. */
 const readTokens = (text, language) =>
-  text
-    .match(TOKEN)
+  (text.match(TOKEN) ?? [])
     .map((each) => readToken(each, language))
     .flatMap((token, at, all) => (endsValue(all[at - 1]) && (token === '(' || isNumber(token)) ? ['*', token] : token));
+
+/** The tokens of a typed sum, finished or not, or undefined if some of it cannot be read. */
+export const readSum = (input, language) => {
+  try {
+    return readTokens(tidyNumberText(input), language);
+  } catch {
+    return undefined;
+  }
+};
 
 const parse = (tokens) => {
   let depth = 0;

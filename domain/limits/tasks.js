@@ -6,6 +6,7 @@ export const TASK_LIMITS = {
   lastDate: '2099-12-31',
   reminderMinutes: 8 * 60,
   undoDays: 7,
+  mineListed: 500,
   syncPageSize: 500,
   creates: { name: 'task-creates', points: 300, seconds: 600 },
   changes: { name: 'task-changes', points: 1200, seconds: 600 },

@@ -26,3 +26,7 @@ export const withShareMoved = (round, from, to) =>
   from === to
     ? round
     : { ...round, [`${from}Count`]: round[`${from}Count`] - 1, [`${to}Count`]: round[`${to}Count`] + 1 };
+
+/** A repeating round that was due yesterday would be over before anyone could tick it. */
+export const checkRoundDate = ({ repeat, dueDate }, today) =>
+  repeat && dueDate < today ? { error: 'round_date_past' } : undefined;

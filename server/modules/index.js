@@ -5,6 +5,7 @@ import media from './media/index.js';
 import moderation from './moderation/index.js';
 import notifications from './notifications/index.js';
 import places from './places/index.js';
+import tasks from './tasks/index.js';
 
 // A module imports only those before it.
-export const MODULES = [media, accounts, places, notifications, moderation, chat, market];
+export const MODULES = [media, accounts, places, notifications, moderation, chat, tasks, market];
