@@ -1,0 +1,32 @@
+import { addProductStars, addStallStars } from '../market/stars.js';
+import { announceChange } from '../../core/socket/hub.js';
+import { lockOrder, saveOrder } from './record.js';
+
+export const ratedOrders = {
+  module: 'market',
+  linkTo: ({ sourceId }) => `/orders/${sourceId}`,
+
+  async find(ctx, id) {
+    const order = await lockOrder(ctx, id);
+    return (
+      order && {
+        raterId: order.buyerId,
+        ownerId: order.sellerId,
+        isCompleted: order.status === 'completed',
+        targetType: 'stall',
+        targetId: order.stallId,
+        productIds: order.items.filter(({ qty }) => qty > 0).map(({ productId }) => productId),
+      }
+    );
+  },
+
+  async rated(ctx, { sourceId, targetId, stars, products }) {
+    await addStallStars(ctx, targetId, stars);
+    // In id order, like every other lock on products.
+    for (const product of products.toSorted((a, b) => (a.productId < b.productId ? -1 : 1))) {
+      await addProductStars(ctx, product.productId, product.stars);
+    }
+    const order = await saveOrder(ctx, await lockOrder(ctx, sourceId), { stars });
+    await announceChange(ctx, [order.buyerId, order.sellerId], 'market');
+  },
+};
