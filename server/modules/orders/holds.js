@@ -1,8 +1,8 @@
-import { releaseStock, takeStock } from '../market/stock.js';
+import { releaseStock, holdStock } from '../market/stock.js';
 
 /** Takes the stock for every line, or refuses. Gives the items with what each now holds. */
 export async function holdItems(ctx, items) {
-  const taken = await takeStock(
+  const taken = await holdStock(
     ctx,
     items.filter(({ qty }) => qty > 0),
   );

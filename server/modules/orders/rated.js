@@ -1,5 +1,5 @@
-import { addProductStars, addStallStars } from '../market/stars.js';
 import { announceChange } from '../../core/socket/hub.js';
+import { addStallRating } from '../market/stars.js';
 import { lockOrder, saveOrder } from './record.js';
 
 export const ratedOrders = {
@@ -21,11 +21,7 @@ export const ratedOrders = {
   },
 
   async rated(ctx, { sourceId, targetId, stars, products }) {
-    await addStallStars(ctx, targetId, stars);
-    // In id order, like every other lock on products.
-    for (const product of products.toSorted((a, b) => (a.productId < b.productId ? -1 : 1))) {
-      await addProductStars(ctx, product.productId, product.stars);
-    }
+    await addStallRating(ctx, targetId, stars, products);
     const order = await saveOrder(ctx, await lockOrder(ctx, sourceId), { stars });
     await announceChange(ctx, [order.buyerId, order.sellerId], 'market');
   },

@@ -1,10 +1,17 @@
 import { RATING_LIMITS } from '../../../domain/limits/ratings.js';
 import { pageByTime } from '../../core/paging.js';
+import { notFound } from '../../core/refusal.js';
 import { personOf } from '../accounts/users.js';
 
 const withRater = (query) => query.selectAll('ratings').select(personOf('ratings.raterId').as('rater'));
 
 export const getRating = (ctx, id) => withRater(ctx.db.selectFrom('ratings')).where('id', '=', id).executeTakeFirst();
+
+export async function getRatingOf(ctx, user, sourceId) {
+  const rating = await withRater(ctx.db.selectFrom('ratings')).where('sourceId', '=', sourceId).executeTakeFirst();
+  if (![rating?.raterId, rating?.ownerId].includes(user.id)) throw notFound();
+  return rating;
+}
 
 /** How many gave one star, two stars, and so on. */
 async function countByStars(ctx, table, targetId) {

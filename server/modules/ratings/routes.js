@@ -4,7 +4,7 @@ import { RATED_TYPES } from '../../../domain/ratings.js';
 import * as s from '../../core/schema.js';
 import { person } from '../accounts/schemas.js';
 import { rate, replyToRating } from './rate.js';
-import { listReviews } from './reviews.js';
+import { getRatingOf, listReviews } from './reviews.js';
 
 const stars = s.integer(RATING_LIMITS.minStars, RATING_LIMITS.maxStars);
 
@@ -50,6 +50,12 @@ export function addRoutes(app, ctx) {
       result: s.record({ ...s.pageOf(rating).properties, counts: s.array(s.number) }),
     }),
     ({ user, query }) => listReviews(ctx, user, query),
+  );
+
+  app.get(
+    '/ratings/of/:sourceId',
+    s.route({ summary: 'The rating of an order or booking of mine', result: rating }),
+    ({ user, params }) => getRatingOf(ctx, user, params.sourceId),
   );
 
   app.post(

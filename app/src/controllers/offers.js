@@ -1,0 +1,12 @@
+import { api } from './client';
+import { useAction, useList, useResource } from './queries';
+
+export const useOffer = (id) => useResource('offers', id && `/offers/${id}`, { id });
+
+export const useMakeOffer = () => useAction('offers', (offer) => api.post('/offers', offer));
+
+/** Takes `accept`, `decline` or `withdraw`. */
+export const useAnswerOffer = (id) => useAction('offers', (step) => api.post(`/offers/${id}/${step}`));
+
+export const useProductsToOffer = (stallId) =>
+  useList('market', `/stalls/${stallId}/products`, { params: { limit: 100 } });
