@@ -48,6 +48,7 @@ CREATE TABLE orders (
   refunded_minor bigint NOT NULL DEFAULT 0 CHECK (refunded_minor <= refund_minor),
   timeline jsonb NOT NULL,
   stars smallint,
+  conversation_id uuid,
   card_id uuid,
   -- When it is cancelled or, once accepted, goes to the moderators.
   due_at timestamptz,

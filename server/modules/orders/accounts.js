@@ -2,11 +2,9 @@ import { sql } from 'kysely';
 import { mayTake } from '../../../domain/orders/steps.js';
 import { listAddresses } from './addresses.js';
 import { cancelOrder } from './cancel.js';
-import { withdrawOffersOf } from './offers.js';
+import { eraseOfferNotesOf, withdrawOffersOf } from './offers.js';
 import { inGroup, presentOrder } from './read.js';
-import { selectOrders } from './record.js';
-
-const involving = (user) => (eb) => eb.or({ buyerId: user.id, sellerId: user.id });
+import { involving, selectOrders } from './record.js';
 
 async function endTrade(ctx, user, shouldCancel) {
   const open = selectOrders(ctx).where(involving(user)).where(inGroup('open'));
@@ -21,7 +19,7 @@ async function eraseDetails(ctx, user) {
   const orders = ctx.db.updateTable('orders');
   await orders.set({ timeline }).where(involving(user)).where('status', '=', 'cancelled').execute();
   await orders.set({ address: null, landmark: null, pin: null, note: '' }).where('buyerId', '=', user.id).execute();
-  await ctx.db.updateTable('offers').set({ note: '' }).where('authorId', '=', user.id).execute();
+  await eraseOfferNotesOf(ctx, user);
   await ctx.db.deleteFrom('addresses').where('userId', '=', user.id).execute();
 }
 

@@ -1,10 +1,12 @@
 import { publishSetting } from '../../core/http/about.js';
 import { followAccounts } from '../accounts/lifecycle.js';
+import { allowSharedCard } from '../chat/shared-cards.js';
 import { registerTarget } from '../moderation/targets.js';
 import { registerAlertKinds } from '../notifications/kinds.js';
 import { registerRatable } from '../ratings/sources.js';
 import { traderAccounts } from './accounts.js';
 import { ALERT_KINDS } from './alerts.js';
+import { sharedProducts } from './cards.js';
 import { passDeadlines } from './deadlines.js';
 import { reportedOrders } from './disputes.js';
 import { CALLBACK_PATH, loadGateway, useGateway } from './gateway/index.js';
@@ -31,6 +33,7 @@ export default async function orders(app, ctx) {
   followAccounts(ctx, 'orders', traderAccounts);
   registerAlertKinds(ctx, 'market', ALERT_KINDS);
   registerTarget(ctx, 'order', reportedOrders);
+  allowSharedCard(ctx, 'product', sharedProducts);
   registerRatable(ctx, 'order', ratedOrders);
 
   ctx.jobs.define(REFUND_JOB, { policy: 'short', retryLimit: 0 }, sendDueRefunds);

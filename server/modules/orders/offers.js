@@ -7,10 +7,14 @@ import { createOnce } from '../../core/database/repeat-safe.js';
 import { inTransaction } from '../../core/database/transaction.js';
 import { badField, conflict, forbidden, notFound } from '../../core/refusal.js';
 import { announceChange } from '../../core/socket/hub.js';
+import { openDirectChat } from '../chat/conversations.js';
+import { postMessage } from '../chat/log.js';
+import { requireUnblockedMember } from '../chat/members.js';
 import { checkSupply, priceLines } from '../market/stock.js';
 import { notify } from '../notifications/notify.js';
-import { directChatOf, offerCard, postCardFor, reviseCardOf } from './cards.js';
+import { offerCard, reviseCardOf } from './cards.js';
 import { checkBounds, snapshotOf } from './lines.js';
+import { involving } from './record.js';
 
 const OFFERS_PER_SWEEP = 2000;
 
@@ -106,14 +110,14 @@ export async function makeOffer(ctx, user, { id, replacesId, ...request }) {
   const offerId = await createOnce(ctx, { table: 'offers', id, by: { authorId: user.id } }, async (ctx, id) => {
     await ctx.limit(ORDER_LIMITS.offers, user.id);
     const offer = { id, ...(await draftOffer(ctx, user, request)) };
+    offer.conversationId = await openDirectChat(ctx, user, otherSideOf(offer, user.id));
+    await requireUnblockedMember(ctx, offer.conversationId, user.id);
     if (replacesId) {
       const earlier = await lockOwn(ctx, user, replacesId);
       if (earlier.buyerId !== offer.buyerId || earlier.stallId !== offer.stallId) throw notFound('offer_not_found');
       await moveOffer(ctx, user, earlier, 'counter');
     }
-    const otherId = otherSideOf(offer, user.id);
-    offer.conversationId = await directChatOf(ctx, user, otherId);
-    offer.cardId = await postCardFor(ctx, user.id, otherId, offerCard(offer));
+    offer.cardId = await postMessage(ctx, offer.conversationId, { senderId: user.id, card: offerCard(offer) });
     await ctx.db
       .insertInto('offers')
       .values({ ...offer, items: JSON.stringify(offer.items) })
@@ -126,8 +130,13 @@ export async function makeOffer(ctx, user, { id, replacesId, ...request }) {
 const liveOffers = (ctx) => ctx.db.selectFrom('offers').selectAll().where('status', 'in', LIVE_OFFER_STATUSES);
 
 export async function withdrawOffersOf(ctx, user) {
-  const own = liveOffers(ctx).where((eb) => eb.or({ buyerId: user.id, sellerId: user.id }));
+  const own = liveOffers(ctx).where(involving(user));
   for (const offer of await own.forNoKeyUpdate().execute()) await saveOffer(ctx, offer, { status: 'withdrawn' });
+}
+
+export async function eraseOfferNotesOf(ctx, user) {
+  const noted = ctx.db.selectFrom('offers').selectAll().where('authorId', '=', user.id).where('note', '<>', '');
+  for (const offer of await noted.where(involving(user)).execute()) await saveOffer(ctx, offer, { note: '' });
 }
 
 export async function expireOffers(ctx) {

@@ -20,6 +20,9 @@ export const selectOrders = (ctx) =>
 
 export const lockOrder = (ctx, id) => selectOrders(ctx).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
 
+/** Orders or offers in which the user is on either side. */
+export const involving = (user) => (eb) => eb.or({ buyerId: user.id, sellerId: user.id });
+
 /** Others are told that there is no such order. */
 export function requireSide(order, user) {
   const side = order && sideOf(order, user.id);

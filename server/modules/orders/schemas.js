@@ -65,6 +65,7 @@ export const order = s.record({
   buyer: person,
   stall: s.record({ id: s.string, name: s.string, photoUrl: maybeText, landmark: s.string, lat: s.number, lng: s.number }),
   offerId: maybeText,
+  conversationId: maybeText,
   deliveryFeeMinor: s.number,
   fulfilment: s.string,
   address: maybeText,
