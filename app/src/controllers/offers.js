@@ -1,5 +1,5 @@
 import { api } from './client';
-import { useAction, useList, useResource } from './queries';
+import { useAction, useResource } from './queries';
 
 export const useOffer = (id) => useResource('offers', id && `/offers/${id}`, { id });
 
@@ -8,5 +8,5 @@ export const useMakeOffer = () => useAction('offers', (offer) => api.post('/offe
 /** Takes `accept`, `decline` or `withdraw`. */
 export const useAnswerOffer = (id) => useAction('offers', (step) => api.post(`/offers/${id}/${step}`));
 
-export const useProductsToOffer = (stallId) =>
-  useList('market', `/stalls/${stallId}/products`, { params: { limit: 100 } });
+export const useOpenChatAbout = () =>
+  useAction('chat', ({ userId }) => api.post('/conversations', { type: 'direct', memberIds: [userId] }));

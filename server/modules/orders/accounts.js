@@ -28,7 +28,11 @@ export const traderAccounts = {
 
   // Leaving is no way to take back the money for an order that the seller has accepted.
   async deleted(ctx, user) {
-    await endTrade(ctx, user, (order) => order.sellerId === user.id || mayTake('cancel', order, 'buyer', ctx.clock.now()));
+    await endTrade(
+      ctx,
+      user,
+      (order) => order.sellerId === user.id || mayTake('cancel', order, 'buyer', ctx.clock.now()),
+    );
     await eraseDetails(ctx, user);
   },
 

@@ -13,7 +13,15 @@ function dealOf({ id, buyerId, sellerId, status, currency, items }) {
   const shown = ({ title, unit, packSize, pictureUrl, qty, priceMinor, listPriceMinor }) => ({
     ...{ title, unit, packSize, pictureUrl, qty, priceMinor, listPriceMinor },
   });
-  return { id, buyerId, sellerId, status, currency, items: lines.slice(0, LINES_SHOWN).map(shown), lineCount: lines.length };
+  return {
+    id,
+    buyerId,
+    sellerId,
+    status,
+    currency,
+    items: lines.slice(0, LINES_SHOWN).map(shown),
+    lineCount: lines.length,
+  };
 }
 
 export function orderCard(order) {

@@ -17,10 +17,16 @@ export async function checkoutTerms(ctx, user, productIds) {
   const products = ctx.db.selectFrom('products').where('id', 'in', productIds);
   const [productRows, stalls, addresses] = await Promise.all([
     products.selectAll().execute(),
-    ctx.db.selectFrom('stalls').selectAll().where('isListed', '=', true).where('id', 'in', products.select('stallId')).execute(),
+    ctx.db
+      .selectFrom('stalls')
+      .selectAll()
+      .where('isListed', '=', true)
+      .where('id', 'in', products.select('stallId'))
+      .execute(),
     listAddresses(ctx, user),
   ]);
-  const availableOf = (product) => (isAvailable(product) ? Math.min(product.stock ?? Infinity, ORDER_LIMITS.maxQty) : 0);
+  const availableOf = (product) =>
+    isAvailable(product) ? Math.min(product.stock ?? Infinity, ORDER_LIMITS.maxQty) : 0;
   return {
     addresses,
     stalls: stalls.map((stall) => ({ ...presentStall(stall), paymentMethods: paymentMethodsOf(ctx, stall) })),

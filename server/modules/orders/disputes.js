@@ -6,7 +6,11 @@ import { cancelOrder } from './cancel.js';
 import { announceOrder, lockOrder, requireSide } from './record.js';
 
 export const casesAbout = (ctx, orderId) =>
-  ctx.db.selectFrom('moderationItems').select('status').where('targetId', '=', orderId).where('targetType', '=', 'order');
+  ctx.db
+    .selectFrom('moderationItems')
+    .select('status')
+    .where('targetId', '=', orderId)
+    .where('targetType', '=', 'order');
 
 /** A moderator has a part in an order only once it has come to the queue. */
 export async function roleIn(ctx, order, user) {

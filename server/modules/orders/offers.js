@@ -1,3 +1,4 @@
+import { chatLink } from '../../../domain/chat/messages.js';
 import { HOUR, later } from '../../../domain/durations.js';
 import { ORDER_LIMITS } from '../../../domain/limits/orders.js';
 import { LIVE_OFFER_STATUSES, OFFER_STEPS, offerStatusAt } from '../../../domain/orders/offers.js';
@@ -50,7 +51,7 @@ const alertOtherSide = (ctx, user, offer, code) =>
     kind: 'offer',
     code,
     params: { name: user.name, amountMinor: itemsTotal(offer.items), currency: offer.currency },
-    link: `/chats/${offer.conversationId}`,
+    link: chatLink(offer.conversationId),
   });
 
 function requireOfferStep(ctx, user, offer, step) {

@@ -58,7 +58,12 @@ async function priceOrder(ctx, user, id, request) {
     heldQty: 0,
   }));
   const deliveryFeeMinor = deliveryFee(stall, request.fulfilment);
-  const priced = { items, deliveryFeeMinor, totalMinor: itemsTotal(items) + deliveryFeeMinor, currency: stall.currency };
+  const priced = {
+    items,
+    deliveryFeeMinor,
+    totalMinor: itemsTotal(items) + deliveryFeeMinor,
+    currency: stall.currency,
+  };
   checkBounds(items, priced.totalMinor);
   for (const { product, qty } of lines) checkSupply(product, qty);
   checkShownPrices(request, priced);

@@ -39,13 +39,24 @@ const recordRefund = (ctx, { id, orderId, amountMinor }, ref) =>
       .returning('id')
       .executeTakeFirst();
     if (!isNews) return;
-    await saveOrder(ctx, order, { refundedMinor: order.refundedMinor + amountMinor }, { step: 'refunded', amountMinor });
+    await saveOrder(
+      ctx,
+      order,
+      { refundedMinor: order.refundedMinor + amountMinor },
+      { step: 'refunded', amountMinor },
+    );
     await alertSide(ctx, order, 'buyer', 'order_refunded', { amountMinor });
   });
 
 async function sendRefund(ctx, refund) {
   const { id: refundId, orderId, attemptId, chargeRef, amountMinor, currency, tries } = refund;
-  const { status, ref } = await askGateway(ctx, 'refund', { refundId, attemptId, ref: chargeRef, amountMinor, currency });
+  const { status, ref } = await askGateway(ctx, 'refund', {
+    refundId,
+    attemptId,
+    ref: chargeRef,
+    amountMinor,
+    currency,
+  });
   if (status === 'approved') await recordRefund(ctx, refund, ref);
   else if (tries > MAX_DOUBLINGS) ctx.log.error({ refundId, orderId, status, tries }, 'A refund keeps failing');
 }

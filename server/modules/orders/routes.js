@@ -34,9 +34,14 @@ function addOrderRoutes(app, ctx) {
       presentOrder(await run(user, body, params.id), user),
     );
 
-  change('/orders', 'Order from one stall, or accept an offer', shapes.newOrder, (user, body) => placeOrder(ctx, user, body));
+  change('/orders', 'Order from one stall, or accept an offer', shapes.newOrder, (user, body) =>
+    placeOrder(ctx, user, body),
+  );
 
-  const standIn = { standIn: s.oneOf(Object.keys(STAND_IN_OUTCOMES)), standInDelayMs: s.integer(0, MAX_STAND_IN_DELAY_MS) };
+  const standIn = {
+    standIn: s.oneOf(Object.keys(STAND_IN_OUTCOMES)),
+    standInDelayMs: s.integer(0, MAX_STAND_IN_DELAY_MS),
+  };
   change('/orders/:id/pay', 'Pay through the gateway', s.object({}, { id: s.id, ...standIn }), (user, body, id) =>
     payOrder(ctx, user, id, body),
   );
@@ -88,7 +93,9 @@ function addOfferRoutes(app, ctx) {
     s.route({ summary: 'Name a price, or make an offer to a buyer', access: 'active', body: shapes.newOffer, result }),
     ({ user, body }) => makeOffer(ctx, user, body),
   );
-  app.get('/offers/:id', s.route({ summary: 'Read an offer', result }), ({ user, params }) => getOffer(ctx, user, params.id));
+  app.get('/offers/:id', s.route({ summary: 'Read an offer', result }), ({ user, params }) =>
+    getOffer(ctx, user, params.id),
+  );
   for (const [step, summary] of Object.entries({
     accept: 'Agree to the price that a buyer named',
     decline: 'Turn down the other side’s price',
@@ -107,7 +114,8 @@ function addCallbackRoute(app, ctx) {
   app.post(
     CALLBACK_PATH,
     s.route({ summary: 'A late answer from the payment gateway', access: 'public' }),
-    ({ headers, query, body }) => receiveCallback(ctx, { headers, query, body: Buffer.isBuffer(body) ? body : Buffer.alloc(0) }),
+    ({ headers, query, body }) =>
+      receiveCallback(ctx, { headers, query, body: Buffer.isBuffer(body) ? body : Buffer.alloc(0) }),
   );
 }
 

@@ -63,7 +63,14 @@ const deal = {
 export const order = s.record({
   ...deal,
   buyer: person,
-  stall: s.record({ id: s.string, name: s.string, photoUrl: maybeText, landmark: s.string, lat: s.number, lng: s.number }),
+  stall: s.record({
+    id: s.string,
+    name: s.string,
+    photoUrl: maybeText,
+    landmark: s.string,
+    lat: s.number,
+    lng: s.number,
+  }),
   offerId: maybeText,
   conversationId: maybeText,
   deliveryFeeMinor: s.number,

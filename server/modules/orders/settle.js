@@ -68,7 +68,8 @@ export const settleAttempt = (ctx, { id, orderId }, { status: answer, ref }, { i
       .executeTakeFirst();
     if (!attempt) return order;
 
-    const isAwaited = () => order.status === 'pending_payment' && order.paymentStatus === 'pending' && order.attemptId === id;
+    const isAwaited = () =>
+      order.status === 'pending_payment' && order.paymentStatus === 'pending' && order.attemptId === id;
     if (isAwaited() && order.dueAt <= ctx.clock.now()) order = await cancelOrder(ctx, order, { reason: 'not_paid' });
     if (!isAwaited()) return status === 'approved' ? refundLatePayment(ctx, order, attempt) : order;
     if (status === 'pending') return ref ? saveOrder(ctx, order, { paymentRef: ref }) : order;

@@ -63,7 +63,13 @@ async function adjust(ctx, order, body, event) {
 
 async function cancel(ctx, order, { reason = 'other', note = '' }, event, user) {
   if (event.by === 'moderator') {
-    await logModeration(ctx, { actorId: user.id, action: 'uphold', targetType: 'order', targetId: order.id, reason: note });
+    await logModeration(ctx, {
+      actorId: user.id,
+      action: 'uphold',
+      targetType: 'order',
+      targetId: order.id,
+      reason: note,
+    });
   } else if (!CANCEL_REASONS[event.by].includes(reason)) {
     throw badField('reason', 'field_invalid', { field: 'reason' });
   }

@@ -5,7 +5,12 @@ import Text from '../Text';
 /** A labelled sum. `text` stands in for the figure, as for free delivery. */
 const Amount = ({ label, minor, currency, text, isTotal }) => (
   <View className="flex-row items-center justify-between gap-3">
-    <Text variant={isTotal ? 'title' : 'body'} bold={isTotal} color={isTotal ? 'heading' : 'secondary'} className="shrink">
+    <Text
+      variant={isTotal ? 'title' : 'body'}
+      bold={isTotal}
+      color={isTotal ? 'heading' : 'secondary'}
+      className="shrink"
+    >
       {label}
     </Text>
     <Text variant={isTotal ? 'title' : 'body'} bold={isTotal} color={isTotal ? 'primary' : 'body'}>

@@ -15,14 +15,22 @@ const Line = ({ item, currency, size = 44, children }) => {
   const detail = qty === 0 ? t('orders.dropped') : quantityOf(item);
   return (
     <View className="flex-row gap-3">
-      <Picture url={item.pictureUrl} thumb icon="basket-outline" className="rounded-field" style={{ width: size, height: size }} />
+      <Picture
+        url={item.pictureUrl}
+        thumb
+        icon="basket-outline"
+        className="rounded-field"
+        style={{ width: size, height: size }}
+      />
       <View className="flex-1 justify-center gap-1">
         <View className="flex-row gap-2">
           <View className="flex-1">
             <Text color={qty === 0 ? 'secondary' : 'heading'} numberOfLines={2} style={qty === 0 && STRUCK}>
               {title}
             </Text>
-            <Text variant="meta">{qty > 0 && qty < orderedQty ? t('orders.reduced', { detail, count: orderedQty }) : detail}</Text>
+            <Text variant="meta">
+              {qty > 0 && qty < orderedQty ? t('orders.reduced', { detail, count: orderedQty }) : detail}
+            </Text>
           </View>
           {qty > 0 && (
             <View className="items-end">

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useOrders } from '../../controllers/orders';
 import { formatDate } from '../../helpers/format';
 import Button from '../Button';
-import lazy from '../lazy';
+import { lazy } from '../lazy';
 import Notice from '../Notice';
 
-const RateOrderSheet = lazy(() => import('./RateOrderSheet'));
+const RateOrderSheet = lazy(
+  () => import('./RateOrderSheet'),
+  () => null,
+);
 
 /** Shows only while the user has a completed order at this stall that they have not rated. */
 const RatePrompt = ({ stallId, className = 'mx-4 mt-3' }) => {

@@ -32,7 +32,10 @@ export const useOrderSteps = (order, role) => {
 
   const start = async (step) => {
     if (step === 'complete' && may('recordPayment')) return askIfPaid();
-    const question = { complete: { title: t(`orders.ask.complete_${role}`) }, recordPayment: { title: t('orders.ask.paid', { total }), message: t('orders.ask.checkFirst') } }[step];
+    const question = {
+      complete: { title: t(`orders.ask.complete_${role}`) },
+      recordPayment: { title: t('orders.ask.paid', { total }), message: t('orders.ask.checkFirst') },
+    }[step];
     if (!question || (await confirm({ ...question, action: titleOf(step) }))) take(step);
   };
 

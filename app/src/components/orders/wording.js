@@ -1,12 +1,9 @@
 import { stageOf } from '../../../../domain/orders/steps.js';
 import { t } from '../../helpers/i18n';
-import { unitLabel } from '../../helpers/product-label';
+import { measureLabel } from '../../helpers/product-label';
 
 /** `3 × 125 g`, `2 × bunch`, or `× 2` for what has no unit. */
-export const quantityOf = ({ qty, packSize, unit }) => {
-  const each = packSize || (unit && unitLabel(unit));
-  return each ? `${qty} × ${each}` : `× ${qty}`;
-};
+export const quantityOf = (item) => (measureLabel(item) ? `${item.qty} × ${measureLabel(item)}` : `× ${item.qty}`);
 
 /** Whose order it is, from this side. */
 export const counterpartOf = (order, side) =>
@@ -26,4 +23,5 @@ export const STAGE_LOOKS = {
   cancelled: { icon: 'close-circle-outline', tone: 'quiet' },
 };
 
-export const paymentOf = ({ paymentMethod, paidAt }) => t(`orders.payment.${paymentMethod}${paidAt ? 'Paid' : 'Unpaid'}`);
+export const paymentOf = ({ paymentMethod, paidAt }) =>
+  t(`orders.payment.${paymentMethod}${paidAt ? 'Paid' : 'Unpaid'}`);

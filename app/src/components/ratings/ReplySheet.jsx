@@ -17,7 +17,9 @@ const ReplySheet = ({ visible, review, name, onClose }) => {
       visible={visible}
       title={t('ratings.replyTo', { name })}
       onClose={onClose}
-      footer={<Button title={t('ratings.sendReply')} disabled={!text.trim()} loading={reply.isPending} onPress={send} />}
+      footer={
+        <Button title={t('ratings.sendReply')} disabled={!text.trim()} loading={reply.isPending} onPress={send} />
+      }
     >
       <TextField
         multiline

@@ -56,7 +56,13 @@ const Review = ({ review }) => {
         )}
         {review.ownerId === me.id && !review.repliedAt && (
           <>
-            <Button small variant="quiet" title={t('ratings.reply')} className="self-start" onPress={() => setSheet('reply')} />
+            <Button
+              small
+              variant="quiet"
+              title={t('ratings.reply')}
+              className="self-start"
+              onPress={() => setSheet('reply')}
+            />
             <ReplySheet visible={sheet === 'reply'} review={review} name={name} onClose={close} />
           </>
         )}

@@ -16,12 +16,22 @@ const Reviews = ({ targetType, targetId, className = 'p-4' }) => {
     <Resource query={reviews} skeleton={<Skeleton rows={2} />}>
       {() => (
         <View className={`gap-5 ${className}`}>
-          {reviews.items.length > 0 ? <StarCounts counts={reviews.counts} /> : <Text color="secondary">{t('ratings.none')}</Text>}
+          {reviews.items.length > 0 ? (
+            <StarCounts counts={reviews.counts} />
+          ) : (
+            <Text color="secondary">{t('ratings.none')}</Text>
+          )}
           {reviews.items.map((review) => (
             <Review key={review.id} review={review} />
           ))}
           {reviews.hasNextPage && (
-            <Button small variant="quiet" title={t('ratings.more')} loading={reviews.isFetchingNextPage} onPress={reviews.loadMore} />
+            <Button
+              small
+              variant="quiet"
+              title={t('ratings.more')}
+              loading={reviews.isFetchingNextPage}
+              onPress={reviews.loadMore}
+            />
           )}
         </View>
       )}

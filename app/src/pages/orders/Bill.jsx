@@ -14,7 +14,12 @@ const Bill = ({ items, currency, fulfilment, deliveryFeeMinor, children }) => {
       ))}
       <View className="gap-1.5">
         {fulfilment === 'delivery' && (
-          <Amount label={t('orders.delivery')} minor={deliveryFeeMinor} currency={currency} text={!deliveryFeeMinor && t('checkout.free')} />
+          <Amount
+            label={t('orders.delivery')}
+            minor={deliveryFeeMinor}
+            currency={currency}
+            text={!deliveryFeeMinor && t('checkout.free')}
+          />
         )}
         <Amount isTotal label={t('orders.total')} minor={itemsTotal(items) + deliveryFeeMinor} currency={currency} />
         {children}

@@ -12,7 +12,11 @@ const CartChanges = ({ changes }) => {
       was: formatMoney(line.priceMinor, line.currency),
       now: formatMoney(next.priceMinor, line.currency),
     });
-  return changes.length > 0 && <Notice tone="warning" icon="alert-circle-outline" message={changes.map(describe).join('\n')} />;
+  return (
+    changes.length > 0 && (
+      <Notice tone="warning" icon="alert-circle-outline" message={changes.map(describe).join('\n')} />
+    )
+  );
 };
 
 export default CartChanges;

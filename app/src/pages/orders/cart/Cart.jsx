@@ -19,7 +19,9 @@ const Cart = ({ navigation }) => {
     <Screen
       scroll
       title={t('cart.title')}
-      actions={<IconButton icon="receipt-outline" label={t('orders.mine')} onPress={() => navigation.navigate('Orders')} />}
+      actions={
+        <IconButton icon="receipt-outline" label={t('orders.mine')} onPress={() => navigation.navigate('Orders')} />
+      }
       footer={isOneStall && <CheckoutButton group={groups[0]} terms={terms} />}
     >
       {groups.length === 0 && (

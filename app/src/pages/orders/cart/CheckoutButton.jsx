@@ -10,7 +10,8 @@ const CheckoutButton = ({ group, terms }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const changes = terms ? changesTo(group.lines, terms.products) : [];
-  if (changes.length > 0) return <Button title={t('cart.update')} onPress={() => setCartLines(changes.map(({ next }) => next))} />;
+  if (changes.length > 0)
+    return <Button title={t('cart.update')} onPress={() => setCartLines(changes.map(({ next }) => next))} />;
   return (
     <Button
       title={t('cart.checkout', { total: formatMoney(group.totalMinor, group.currency) })}

@@ -19,7 +19,9 @@ const StallGroup = ({ group: { stallId, stallName, currency, lines }, terms, chi
 
   const remove = (line) => {
     removeFromCart([line]);
-    toast(t('cart.removed', { title: line.title }), { action: { label: t('common.undo'), onPress: () => setCartLines([line]) } });
+    toast(t('cart.removed', { title: line.title }), {
+      action: { label: t('common.undo'), onPress: () => setCartLines([line]) },
+    });
   };
 
   return (
@@ -30,7 +32,9 @@ const StallGroup = ({ group: { stallId, stallName, currency, lines }, terms, chi
         className="-mx-4 -mt-2 border-b border-hairline"
         onPress={() => navigation.navigate('Stall', { stallId })}
       />
-      {isClosed && <Notice tone="warning" icon="moon-outline" message={t('errors.stall_closed', { name: stallName })} />}
+      {isClosed && (
+        <Notice tone="warning" icon="moon-outline" message={t('errors.stall_closed', { name: stallName })} />
+      )}
       {terms && <CartChanges changes={changesTo(lines, terms.products)} />}
       {lines.map((line) => (
         <Line key={line.productId} item={line} currency={currency} size={72}>
@@ -41,7 +45,14 @@ const StallGroup = ({ group: { stallId, stallName, currency, lines }, terms, chi
               max={terms?.products.find(({ id }) => id === line.productId)?.available}
               onChange={(qty) => setCartLines([{ ...line, qty }])}
             />
-            <IconButton icon="trash-outline" size={20} color="secondary" label={t('cart.remove', { title: line.title })} className="-me-3" onPress={() => remove(line)} />
+            <IconButton
+              icon="trash-outline"
+              size={20}
+              color="secondary"
+              label={t('cart.remove', { title: line.title })}
+              className="-me-3"
+              onPress={() => remove(line)}
+            />
           </View>
         </Line>
       ))}

@@ -53,19 +53,35 @@ const CheckoutForm = ({ stall, lines, offerId, terms, place }) => {
     changes.length > 0 ? (
       <>
         <CartChanges changes={changes} />
-        <Button title={t('cart.update')} onPress={() => setCartLines(changes.map(({ next }) => next)) && place.reset()} />
+        <Button
+          title={t('cart.update')}
+          onPress={() => setCartLines(changes.map(({ next }) => next)) && place.reset()}
+        />
       </>
     ) : (
       <>
-        <Refusal error={formError ? { code: formError.replace('errors.', ''), params: { km: stall.deliveryRadiusKm } } : place.error} />
-        <Button title={t(`checkout.submit.${paymentMethod}`, { total })} disabled={!stall.isOpen} loading={place.isPending} onPress={form.submitForm} />
+        <Refusal
+          error={
+            formError ? { code: formError.replace('errors.', ''), params: { km: stall.deliveryRadiusKm } } : place.error
+          }
+        />
+        <Button
+          title={t(`checkout.submit.${paymentMethod}`, { total })}
+          disabled={!stall.isOpen}
+          loading={place.isPending}
+          onPress={form.submitForm}
+        />
       </>
     );
 
   return (
     <Screen scroll title={t('checkout.title')} subtitle={stall.name} footer={footer}>
       {!isOpenNow(stall, new Date()) && (
-        <Notice tone="warning" icon="moon-outline" message={t(stall.isOpen ? 'checkout.outsideHours' : 'errors.stall_closed', { name: stall.name })} />
+        <Notice
+          tone="warning"
+          icon="moon-outline"
+          message={t(stall.isOpen ? 'checkout.outsideHours' : 'errors.stall_closed', { name: stall.name })}
+        />
       )}
       <Handover form={form} stall={stall} addresses={terms.addresses} />
       <Section title={t('checkout.payment')}>
@@ -84,8 +100,19 @@ const CheckoutForm = ({ stall, lines, offerId, terms, place }) => {
         {paymentMethod === 'gateway' && standIn.choice}
       </Section>
       <Section title={t(offerId ? 'checkout.agreed' : 'checkout.yourOrder')}>
-        <Bill items={lines} currency={stall.currency} fulfilment={fulfilment} deliveryFeeMinor={deliveryFee(stall, fulfilment)} />
-        <FormField form={form} name="note" label={t('checkout.note')} placeholder={t('checkout.noteExample')} maxLength={ORDER_LIMITS.noteLength} />
+        <Bill
+          items={lines}
+          currency={stall.currency}
+          fulfilment={fulfilment}
+          deliveryFeeMinor={deliveryFee(stall, fulfilment)}
+        />
+        <FormField
+          form={form}
+          name="note"
+          label={t('checkout.note')}
+          placeholder={t('checkout.noteExample')}
+          maxLength={ORDER_LIMITS.noteLength}
+        />
       </Section>
     </Screen>
   );

@@ -34,7 +34,13 @@ const DeliveryAddress = ({ form, stall, addresses }) => {
         <View role="radiogroup" className="-mx-4">
           {addresses.map((saved) => (
             <View key={saved.id} className="flex-row items-center ps-1">
-              <IconButton icon="trash-outline" size={20} color="secondary" label={t('checkout.forget', saved)} onPress={() => remove(saved.id)} />
+              <IconButton
+                icon="trash-outline"
+                size={20}
+                color="secondary"
+                label={t('checkout.forget', saved)}
+                onPress={() => remove(saved.id)}
+              />
               <ChoiceRow
                 title={saved.address}
                 subtitle={tooFar(saved.pin) || saved.landmark}
@@ -44,13 +50,32 @@ const DeliveryAddress = ({ form, stall, addresses }) => {
               />
             </View>
           ))}
-          <ChoiceRow icon="add" title={t('checkout.newAddress')} checked={!addressId} onPress={() => addressId && choose(NEW_ADDRESS)} />
+          <ChoiceRow
+            icon="add"
+            title={t('checkout.newAddress')}
+            checked={!addressId}
+            onPress={() => addressId && choose(NEW_ADDRESS)}
+          />
         </View>
       )}
       {!addressId && (
         <>
-          <FormField form={form} name="address" label={t('checkout.address')} placeholder={t('checkout.addressExample')} hint={t('checkout.addressHint')} autoComplete="street-address" maxLength={ORDER_LIMITS.addressLength} />
-          <FormField form={form} name="landmark" label={t('map.landmark')} placeholder={t('map.landmarkExample')} maxLength={PLACE_LIMITS.landmarkLength} />
+          <FormField
+            form={form}
+            name="address"
+            label={t('checkout.address')}
+            placeholder={t('checkout.addressExample')}
+            hint={t('checkout.addressHint')}
+            autoComplete="street-address"
+            maxLength={ORDER_LIMITS.addressLength}
+          />
+          <FormField
+            form={form}
+            name="landmark"
+            label={t('map.landmark')}
+            placeholder={t('map.landmarkExample')}
+            maxLength={PLACE_LIMITS.landmarkLength}
+          />
           <LocationField
             label={t('checkout.pin')}
             country={stall.country}
@@ -58,8 +83,20 @@ const DeliveryAddress = ({ form, stall, addresses }) => {
             error={tooFar(pin)}
             onChange={({ lat, lng }) => form.setFieldValue('pin', { lat, lng })}
           />
-          {pin && <Button small variant="text" title={t('checkout.removePin')} onPress={() => form.setFieldValue('pin', null)} />}
-          <SwitchRow title={t('checkout.saveAddress')} value={saveAddress} className="-mx-4 -my-2" onChange={(value) => form.setFieldValue('saveAddress', value)} />
+          {pin && (
+            <Button
+              small
+              variant="text"
+              title={t('checkout.removePin')}
+              onPress={() => form.setFieldValue('pin', null)}
+            />
+          )}
+          <SwitchRow
+            title={t('checkout.saveAddress')}
+            value={saveAddress}
+            className="-mx-4 -my-2"
+            onChange={(value) => form.setFieldValue('saveAddress', value)}
+          />
         </>
       )}
     </>

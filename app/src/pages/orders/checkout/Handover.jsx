@@ -16,7 +16,10 @@ const Handover = ({ form, stall, addresses }) => {
   const { fulfilment } = form.values;
   const fee = stall.deliveryFeeMinor ? formatMoney(stall.deliveryFeeMinor, stall.currency) : t('checkout.free');
   const radius = stall.deliveryRadiusKm && t('checkout.within', { distance: formatDistance(stall.deliveryRadiusKm) });
-  const details = { pickup: stall.landmark || t('checkout.atStall'), delivery: [fee, radius].filter(Boolean).join(' · ') };
+  const details = {
+    pickup: stall.landmark || t('checkout.atStall'),
+    delivery: [fee, radius].filter(Boolean).join(' · '),
+  };
 
   return (
     <>
@@ -30,7 +33,10 @@ const Handover = ({ form, stall, addresses }) => {
               aria-checked={isChosen}
               label={`${t(`orders.${way}`)}, ${details[way]}`}
               onPress={() => form.setFieldValue('fulfilment', way)}
-              className={clsx('flex-1 gap-1 rounded-card border p-3', isChosen ? 'border-primary bg-tint' : 'border-field-border')}
+              className={clsx(
+                'flex-1 gap-1 rounded-card border p-3',
+                isChosen ? 'border-primary bg-tint' : 'border-field-border',
+              )}
             >
               <View className="flex-row items-center gap-2">
                 <Icon name={ICONS[way]} color={isChosen ? 'onTint' : 'secondary'} />

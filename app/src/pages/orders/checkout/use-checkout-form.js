@@ -7,7 +7,8 @@ export const NEW_ADDRESS = { addressId: null, address: '', landmark: '', pin: nu
 
 export const fieldsOfAddress = ({ id, address, landmark, pin }) => ({ addressId: id, address, landmark, pin });
 
-export const fulfilmentsOf = (stall) => [stall.offersPickup && 'pickup', stall.offersDelivery && 'delivery'].filter(Boolean);
+export const fulfilmentsOf = (stall) =>
+  [stall.offersPickup && 'pickup', stall.offersDelivery && 'delivery'].filter(Boolean);
 
 const oneOf = (choices, wanted) => (choices.includes(wanted) ? wanted : choices[0]);
 
@@ -28,7 +29,12 @@ export const useCheckoutForm = (stall, [lastAddress], onSubmit) => {
     paymentMethod: oneOf(stall.paymentMethods, values.paymentMethod),
   });
   const form = useFormik({
-    initialValues: { ...habits, ...(lastAddress ? fieldsOfAddress(lastAddress) : NEW_ADDRESS), saveAddress: true, note: '' },
+    initialValues: {
+      ...habits,
+      ...(lastAddress ? fieldsOfAddress(lastAddress) : NEW_ADDRESS),
+      saveAddress: true,
+      note: '',
+    },
     validationSchema: () => (offered(form.values).fulfilment === 'delivery' ? deliveryRules(stall) : object()),
     onSubmit: async (values) => onSubmit(offered(values)),
   });

@@ -13,7 +13,12 @@ const MyOrders = ({ navigation }) => {
   return (
     <Screen title={t('orders.mine')} actions={<CartButton />}>
       {isSeller && (
-        <Row icon="storefront-outline" title={t('orders.incoming')} className="border-b border-hairline" onPress={() => navigation.navigate('IncomingOrders')} />
+        <Row
+          icon="storefront-outline"
+          title={t('orders.incoming')}
+          className="border-b border-hairline"
+          onPress={() => navigation.navigate('IncomingOrders')}
+        />
       )}
       <OrderList side="buyer" empty={{ title: t('orders.empty.mine'), message: t('orders.empty.mineHint'), action }} />
     </Screen>

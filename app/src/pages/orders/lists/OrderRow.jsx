@@ -24,7 +24,8 @@ const OrderRow = ({ order, side }) => {
   const lines = order.items.filter(({ qty }) => qty > 0);
   const open = (params) => navigation.navigate('Order', { id: order.id, ...params });
   const rate = may('rate') && { title: t('orders.do.rate'), onPress: () => open({ sheet: 'rate' }) };
-  const button = side === 'seller' ? buttons[0] : rate || (order.status === 'completed' && { ...orderAgain, variant: 'quiet' });
+  const button =
+    side === 'seller' ? buttons[0] : rate || (order.status === 'completed' && { ...orderAgain, variant: 'quiet' });
 
   return (
     <View className="gap-2 border-b border-hairline px-4 py-3">
@@ -43,9 +44,18 @@ const OrderRow = ({ order, side }) => {
               {formatMoney(order.totalMinor, order.currency)}
             </Text>
           </View>
-          <Text numberOfLines={side === 'seller' ? 4 : 1}>{lines.map((item) => `${item.title} (${quantityOf(item)})`).join(', ')}</Text>
+          <Text numberOfLines={side === 'seller' ? 4 : 1}>
+            {lines.map((item) => `${item.title} (${quantityOf(item)})`).join(', ')}
+          </Text>
           <Text variant="meta">
-            {[`#${orderNumber(order.id)}`, formatWhen(order.createdAt), t(`orders.${order.fulfilment}`), side === 'seller' && paymentOf(order)].filter(Boolean).join(' · ')}
+            {[
+              `#${orderNumber(order.id)}`,
+              formatWhen(order.createdAt),
+              t(`orders.${order.fulfilment}`),
+              side === 'seller' && paymentOf(order),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </View>
       </Touchable>

@@ -29,7 +29,12 @@ const AdjustSheet = ({ order, onClose }) => {
         <>
           <Refusal error={error ? { error } : adjust.error} />
           {removed.length > 0 && (
-            <Amount isTotal label={t(order.paidAt ? 'orders.adjust.refund' : 'orders.adjust.less')} minor={itemsTotal(removed)} currency={order.currency} />
+            <Amount
+              isTotal
+              label={t(order.paidAt ? 'orders.adjust.refund' : 'orders.adjust.less')}
+              minor={itemsTotal(removed)}
+              currency={order.currency}
+            />
           )}
           <Button
             title={t('orders.adjust.save')}
@@ -47,7 +52,13 @@ const AdjustSheet = ({ order, onClose }) => {
           return (
             <Line key={item.productId} item={{ ...item, qty }} currency={order.currency} size={56}>
               <View className="flex-row">
-                <Stepper label={item.title} value={qty} min={0} max={item.qty} onChange={(value) => setQtyOf({ ...qtyOf, [item.productId]: value })} />
+                <Stepper
+                  label={item.title}
+                  value={qty}
+                  min={0}
+                  max={item.qty}
+                  onChange={(value) => setQtyOf({ ...qtyOf, [item.productId]: value })}
+                />
               </View>
             </Line>
           );

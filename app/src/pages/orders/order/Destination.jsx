@@ -29,7 +29,9 @@ const Destination = ({ order: { fulfilment, stall, address, landmark, pin }, rol
           </Text>
           {details.some(Boolean) && <Text color="secondary">{details.filter(Boolean).join(' · ')}</Text>}
         </View>
-        {hasMap && !showsMap && <Button small variant="quiet" icon="map-outline" title={t('orders.map')} onPress={() => setShowsMap(true)} />}
+        {hasMap && !showsMap && (
+          <Button small variant="quiet" icon="map-outline" title={t('orders.map')} onPress={() => setShowsMap(true)} />
+        )}
       </View>
       {showsMap && <MapView height={200} markers={markers.filter(Boolean)} />}
     </Section>

@@ -7,7 +7,7 @@ import OrderDetails from './OrderDetails';
 const Order = ({ route }) => {
   const { t } = useTranslation();
   const order = useOrder(route.params.id);
-  if (order.data) return <OrderDetails key={order.data.id} order={order.data} />;
+  if (order.data) return <OrderDetails key={order.data.id} order={order.data} firstSheet={route.params.sheet} />;
   return (
     <Screen title={t('orders.order')}>
       <Resource query={order} />

@@ -21,10 +21,10 @@ import Status from './Status';
 import Timeline from './Timeline';
 import { useOrderActions } from './use-order-actions';
 
-const OrderDetails = ({ order }) => {
+const OrderDetails = ({ order, firstSheet }) => {
   const { t } = useTranslation();
   const role = sideOf(order, useMe().id) ?? 'moderator';
-  const [sheet, setSheet] = useState(null);
+  const [sheet, setSheet] = useState(firstSheet === 'rate' && !order.stars ? firstSheet : null);
   const { main, second, menu, may, standInChoice } = useOrderActions(order, role, setSheet);
   const sheetProps = (name) => ({ order, role, visible: sheet === name, onClose: () => setSheet(null) });
 
@@ -32,7 +32,11 @@ const OrderDetails = ({ order }) => {
     <Screen
       scroll
       title={t('orders.numbered', { number: orderNumber(order.id) })}
-      actions={menu.length > 0 && <IconButton icon="ellipsis-vertical" label={t('common.options')} onPress={() => openMenu({ items: menu })} />}
+      actions={
+        menu.length > 0 && (
+          <IconButton icon="ellipsis-vertical" label={t('common.options')} onPress={() => openMenu({ items: menu })} />
+        )
+      }
       footer={
         (main || second) && (
           <>

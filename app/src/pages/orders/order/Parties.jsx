@@ -13,15 +13,35 @@ const Parties = ({ order, role }) => {
   const { messagePerson } = useProductTalk();
   const { stall, buyer } = order;
   const parties = [
-    role !== 'seller' && { side: 'buyer', userId: order.sellerId, url: stall.photoUrl, icon: 'storefront', onPress: () => openPath(`/stalls/${stall.id}`) },
+    role !== 'seller' && {
+      side: 'buyer',
+      userId: order.sellerId,
+      url: stall.photoUrl,
+      icon: 'storefront',
+      onPress: () => openPath(`/stalls/${stall.id}`),
+    },
     role !== 'buyer' && { side: 'seller', userId: buyer.id, url: buyer.photoUrl, isGone: buyer.isDeleted },
   ];
   return parties.filter(Boolean).map(({ side, userId, url, icon, isGone, onPress }) => {
     const name = counterpartOf(order, side);
     return (
       <View key={side} className="-my-2 -ms-4 flex-row items-center">
-        <Row start={<Avatar name={name} url={url} icon={icon} size={40} />} title={name} end={null} className="flex-1" onPress={onPress} />
-        {!isGone && <IconButton variant="quiet" icon="chatbubble-outline" size={20} label={t('orders.message', { name })} onPress={() => messagePerson(userId)} />}
+        <Row
+          start={<Avatar name={name} url={url} icon={icon} size={40} />}
+          title={name}
+          end={null}
+          className="flex-1"
+          onPress={onPress}
+        />
+        {!isGone && (
+          <IconButton
+            variant="quiet"
+            icon="chatbubble-outline"
+            size={20}
+            label={t('orders.message', { name })}
+            onPress={() => messagePerson(userId)}
+          />
+        )}
       </View>
     );
   });

@@ -20,7 +20,12 @@ const ReasonSheet = ({ hint, reasons, labelOf, button, action, onSubmit, ...shee
       footer={
         <>
           <Refusal error={action.error} />
-          <Button {...button} disabled={reasons.length > 0 && !reason} loading={action.isPending} onPress={() => onSubmit(reason, note.trim())} />
+          <Button
+            {...button}
+            disabled={reasons.length > 0 && !reason}
+            loading={action.isPending}
+            onPress={() => onSubmit(reason, note.trim())}
+          />
         </>
       }
     >
@@ -30,7 +35,12 @@ const ReasonSheet = ({ hint, reasons, labelOf, button, action, onSubmit, ...shee
           <ChoiceRow key={code} title={labelOf(code)} checked={code === reason} onPress={() => setReason(code)} />
         ))}
       </View>
-      <TextField label={t('orders.moreWords')} value={note} onChangeText={setNote} maxLength={ORDER_LIMITS.noteLength} />
+      <TextField
+        label={t('orders.moreWords')}
+        value={note}
+        onChangeText={setNote}
+        maxLength={ORDER_LIMITS.noteLength}
+      />
     </Sheet>
   );
 };

@@ -16,7 +16,11 @@ const Receipt = ({ route }) => {
   const query = useOrder(route.params.id);
   const share = () => shareText(receiptText(query.data));
   return (
-    <Screen scroll title={t('orders.receipt.title')} footer={query.data && <Button icon="share-social-outline" title={t('orders.receipt.share')} onPress={share} />}>
+    <Screen
+      scroll
+      title={t('orders.receipt.title')}
+      footer={query.data && <Button icon="share-social-outline" title={t('orders.receipt.share')} onPress={share} />}
+    >
       <Resource query={query}>
         {(order) => (
           <>

@@ -10,7 +10,9 @@ const SETBACKS = ['declined', 'cancelled', 'stalled'];
 
 const dotOf = ({ step, at }) => {
   if (!at) return { name: 'ellipse-outline', color: 'idle' };
-  return SETBACKS.includes(step) ? { name: 'alert-circle', color: 'error' } : { name: 'checkmark-circle', color: 'primary' };
+  return SETBACKS.includes(step)
+    ? { name: 'alert-circle', color: 'error' }
+    : { name: 'checkmark-circle', color: 'primary' };
 };
 
 /** What has happened to the order, then what is still to come. */

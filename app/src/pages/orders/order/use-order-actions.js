@@ -32,13 +32,17 @@ export const useOrderActions = (order, role, openSheet) => {
   const pay = usePayButton(order);
   const orderAgain = useOrderAgain(order);
 
-  const inSheet = (step, look) => may(step) && { title: t(`orders.do.${step}`), onPress: () => openSheet(step), ...look };
+  const inSheet = (step, look) =>
+    may(step) && { title: t(`orders.do.${step}`), onPress: () => openSheet(step), ...look };
   const cancel = inSheet('cancel', { variant: 'dangerText' });
   const again = role === 'buyer' && !isOpen(order) && orderAgain;
   const [next, ...later] = buttons;
   const [main, other] = [may('pay') && pay.button, next, inSheet('rate'), again].filter(Boolean);
   const second = role === 'seller' && order.status === 'accepted' ? later[0] : cancel || other;
-  const receipt = order.paidAt && { title: t('orders.receipt.title'), onPress: () => navigation.navigate('Receipt', { id: order.id }) };
+  const receipt = order.paidAt && {
+    title: t('orders.receipt.title'),
+    onPress: () => navigation.navigate('Receipt', { id: order.id }),
+  };
 
   const menu = [
     ...later.map((button) => [button, 'checkmark-done']),
