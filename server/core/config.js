@@ -31,6 +31,7 @@ const ENVIRONMENT = {
     SMPP_URL: matching('^s?smpp://'),
     SMS_FROM: { type: 'string', maxLength: 15 },
     CODES_PER_DAY: { type: 'integer', minimum: 1, default: 10_000 },
+    PAYMENT_GATEWAY: { type: 'string' },
     LOG_LEVEL: { type: 'string', enum: ['silent', 'error', 'warn', 'info', 'debug'] },
     RATE_LIMITS: { type: 'string', enum: ['on', 'off'], default: 'on' },
   },
@@ -87,6 +88,7 @@ export function loadConfig({ mode, port, dataDir, lan = false }, env = process.e
     mail: { url: settings.SMTP_URL, from: settings.MAIL_FROM },
     sms: { url: settings.SMPP_URL, from: settings.SMS_FROM },
     codesPerDay: settings.CODES_PER_DAY,
+    paymentGateway: settings.PAYMENT_GATEWAY,
     logLevel: settings.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn'),
     hasRateLimits: settings.RATE_LIMITS === 'on',
   };

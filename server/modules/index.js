@@ -4,8 +4,10 @@ import market from './market/index.js';
 import media from './media/index.js';
 import moderation from './moderation/index.js';
 import notifications from './notifications/index.js';
+import orders from './orders/index.js';
 import places from './places/index.js';
+import ratings from './ratings/index.js';
 import tasks from './tasks/index.js';
 
 // A module imports only those before it.
-export const MODULES = [media, accounts, places, notifications, moderation, chat, tasks, market];
+export const MODULES = [media, accounts, places, notifications, moderation, ratings, chat, tasks, market, orders];

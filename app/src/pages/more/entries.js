@@ -4,4 +4,7 @@
 export const TILES = [];
 
 /** Settings and the like, as rows. */
-export const ROWS = [{ icon: 'notifications-outline', label: 'notifications.title', route: 'NotificationSettings' }];
+export const ROWS = [
+  { icon: 'receipt-outline', label: 'orders.mine', route: 'Orders' },
+  { icon: 'notifications-outline', label: 'notifications.title', route: 'NotificationSettings' },
+];
