@@ -21,6 +21,22 @@ const IMPORT_ORDER = [
   ...eachSeesOnlyEarlier(APP_LAYERS.map((name) => `./app/src/${name}`)),
 ];
 
+const WORDED = '/^(title|subtitle|label|message|hint|placeholder|accessibilityLabel|accessibilityHint|aria-label)$/';
+const HAS_A_WORD = '/[A-Za-z]{2}/';
+const APP_RULES = [
+  ...[
+    `JSXText[value=${HAS_A_WORD}]`,
+    `JSXElement > JSXExpressionContainer > Literal[value=${HAS_A_WORD}]`,
+    `JSXAttribute[name.name=${WORDED}] > Literal[value=${HAS_A_WORD}]`,
+    `JSXAttribute[name.name=${WORDED}] > JSXExpressionContainer > Literal[value=${HAS_A_WORD}]`,
+  ].map((selector) => ({ selector, message: 'Words that users see belong in locales/.' })),
+  {
+    selector:
+      'JSXAttribute[name.name="className"] Literal[value=/(^| )-?([mp][lr]|border-[lr]|rounded-[tb]?[lr])(-| |$)/]',
+    message: 'Use start and end, so that the layout works right to left.',
+  },
+];
+
 export default [
   { ignores: ['web/', '.data/', 'app/{android,ios,dist,.expo}/'] },
   js.configs.recommended,
@@ -61,6 +77,6 @@ export default [
       'react/jsx-uses-vars': 'error',
     },
   },
-  { files: ['app/src/**'], rules: { 'no-console': 'error' } },
+  { files: ['app/src/**'], rules: { 'no-console': 'error', 'no-restricted-syntax': ['error', ...APP_RULES] } },
   { files: ['app/tests/**'], languageOptions: { globals: globals.jest } },
 ];

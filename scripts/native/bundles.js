@@ -9,7 +9,18 @@ export async function checkBundles(folder) {
   const output = path.join(folder, 'bundles');
   // The Hermes compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  const args = ['export', '--platform', 'android', '--platform', 'ios', '--output-dir', output, ...bytecode];
+  // As in a release build, debugging information goes into the source map and not into the bytecode.
+  const args = [
+    'export',
+    '--platform',
+    'android',
+    '--platform',
+    'ios',
+    '--source-maps',
+    '--output-dir',
+    output,
+    ...bytecode,
+  ];
   await run(process.execPath, [EXPO, ...args], { cwd: APP, env: EXPO_ENV, stdio: ['ignore', 'ignore', 'inherit'] });
 
   const { bundle, assets } = JSON.parse(readFileSync(path.join(output, 'metadata.json'))).fileMetadata.android;

@@ -6,7 +6,8 @@ const ANDROID_WANTED = {
   'a pin, while the app is open': ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'],
   'photos, voice notes and calls': ['CAMERA', 'RECORD_AUDIO', 'MODIFY_AUDIO_SETTINGS', 'BLUETOOTH', 'WAKE_LOCK'],
   'starting a chat': ['READ_CONTACTS'],
-  'alerts and reminders': ['POST_NOTIFICATIONS', 'VIBRATE', 'RECEIVE_BOOT_COMPLETED', 'FOREGROUND_SERVICE'],
+  'alerts and reminders': ['POST_NOTIFICATIONS', 'VIBRATE', 'RECEIVE_BOOT_COMPLETED'],
+  'the opt-in "Stay reachable"': ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_SPECIAL_USE'],
 };
 
 const IOS_WANTED = ['Camera', 'Contacts', 'LocationWhenInUse', 'Microphone', 'PhotoLibrary'];

@@ -15,7 +15,7 @@ export const compileForUrl = (schema) => forUrls.compile(schema);
 const CODES = {
   required: 'field_missing',
   maxLength: 'field_too_long',
-  maxItems: 'field_too_many',
+  maxItems: 'field_too_full',
   minimum: 'field_too_small',
   maximum: 'field_too_big',
 };
