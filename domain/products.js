@@ -11,10 +11,14 @@ export const PRODUCT_DEFAULTS = {
   isArtwork: false,
   isSoldOut: false,
   isArchived: false,
+  isRemoved: false,
+  promotedUntil: null,
 };
 
 /** Whether it can be bought at all. A stock of null is not counted, so it never runs out. */
 export const isAvailable = ({ isArchived, isSoldOut, stock }) => !isArchived && !isSoldOut && stock !== 0;
+
+export const isPromoted = ({ promotedUntil }, now) => Boolean(promotedUntil) && new Date(promotedUntil) > now;
 
 /** An artwork is usually the only one, which is no reason to warn. */
 export const isLowOnStock = ({ isArchived, isArtwork, stock }) =>
@@ -63,7 +67,8 @@ export const matchProducts = (rows, products) => {
   const exact = rows.map((row) => byId.get(row.id) ?? namesakesOf(row).find((each) => unitOf(each) === unitOf(row)));
   const taken = new Set(exact);
   return rows.map((row, index) => {
-    if (exact[index]) return exact[index];
+    // A row with an id has been through the seller's review, which showed it as new.
+    if (exact[index] || row.id) return exact[index];
     const free = namesakesOf(row).filter((each) => !taken.has(each) && !each.isArchived && !(row.unit && each.unit));
     if (free.length !== 1) return undefined;
     taken.add(free[0]);

@@ -15,6 +15,7 @@ export const MARKET_LIMITS = {
   productsEver: 10_000,
   rowsPerRequest: 250,
   priceListBytes: 1024 * 1024,
+  fileBytes: 5 * 1024 * 1024,
   pastedLength: 100_000,
   promotionDays: 7,
   filesRead: { name: 'catalogue-files', points: 60, seconds: 3600 },

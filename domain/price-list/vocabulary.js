@@ -25,6 +25,13 @@ export const isSize = (word) => isKg(word) || isListedSize(word);
 /** `kg` or `piece`, however it is written, or undefined. */
 export const ownUnitOf = (word) => (isKg(word) ? 'kg' : isPiece(word) ? 'piece' : undefined);
 
+/** A unit typed by itself, as it is stored: ours in any language, else the seller's own word, or null for none. */
+export const readUnit = (typed) => {
+  const text = typed.trim();
+  const [, count, word] = /^(\d+) (\S+)s$/.exec(text) ?? [];
+  return count && isPiece(word) ? `${count} pieces` : text ? (ownUnitOf(text) ?? text) : null;
+};
+
 /** `للكيلو` is "per kilo" in one word. Gives the unit alone, or undefined. */
 export const withoutPerPrefix = (word) => {
   const prefix = PER_PREFIXES.find((start) => word.startsWith(start) && word.length > start.length + 1);

@@ -10,7 +10,7 @@ export const useOrder = (id) => useResource([MODULE, 'moderation'], `/orders/${i
 /** `params` are `{ as, group?, stallId?, unrated? }`. */
 export const useOrders = (params) => useList(MODULE, '/orders', { params });
 
-export const useOrderSummary = () => useResource(MODULE, '/orders/summary');
+export const useOrderSummary = (options) => useResource(MODULE, '/orders/summary', options);
 
 /** Every write answers with the order, so its page needs no request of its own. */
 export const rememberOrder = (order) => {

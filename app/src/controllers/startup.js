@@ -5,4 +5,4 @@ import './reminders';
 import './writes';
 
 /** The same, for those that sign-in and the chat list can do without. They load once someone is signed in. */
-export const LATER = [];
+export const LATER = [() => import('./stall-sync')];

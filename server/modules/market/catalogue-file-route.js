@@ -1,11 +1,10 @@
 import { MARKET_LIMITS } from '../../../domain/limits/market.js';
 import { withUploadedFile } from '../../core/http/upload.js';
 import * as s from '../../core/schema.js';
-import { TABLE_LIMITS } from '../../core/table-file.js';
 import { country, language } from '../accounts/schemas.js';
 import { readCatalogueFile } from './catalogue-file.js';
 
-const EXPECTED = { fields: s.object({ country, language }), maxBytes: TABLE_LIMITS.fileBytes };
+const EXPECTED = { fields: s.object({ country, language }), maxBytes: MARKET_LIMITS.fileBytes };
 
 const entry = s.record({
   line: s.number,

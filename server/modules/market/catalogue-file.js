@@ -3,7 +3,7 @@ import { CATALOGUE_COLUMNS, TOTAL_WORDS } from '../../../domain/data/catalogue-c
 import { MARKET_LIMITS as LIMITS } from '../../../domain/limits/market.js';
 import { moneyWordKind, parsePrice } from '../../../domain/money.js';
 import { readItem } from '../../../domain/price-list/item.js';
-import { ownUnitOf } from '../../../domain/price-list/vocabulary.js';
+import { ownUnitOf, readUnit } from '../../../domain/price-list/vocabulary.js';
 import { parseStock } from '../../../domain/products.js';
 import { foldForSearch } from '../../../domain/text.js';
 import { badRequest } from '../../core/refusal.js';
@@ -28,11 +28,6 @@ function readPrice(cell, locale) {
   if (price.error !== 'price_unreadable') return price;
   const { row } = readItem(`x: ${cell}`, locale);
   return row?.title === 'x' && row.unit ? row : price;
-}
-
-function readUnit(text) {
-  const [, count, word] = /^(\d+) (\S+?)s$/.exec(text) ?? [];
-  return count && ownUnitOf(word) === 'piece' ? `${count} pieces` : ownUnitOf(text) || text;
 }
 
 function readRow({ price, stock: count = '', ...cells }, headings, locale) {

@@ -1,6 +1,6 @@
 import { DAY, later } from '../../../domain/durations.js';
 import { MARKET_LIMITS } from '../../../domain/limits/market.js';
-import { isAvailable, steppedStock } from '../../../domain/products.js';
+import { isAvailable, isPromoted, steppedStock } from '../../../domain/products.js';
 import { pictureFor } from '../../../domain/starter.js';
 import { applyOnce, createOnce } from '../../core/database/repeat-safe.js';
 import { inTransaction } from '../../core/database/transaction.js';
@@ -10,7 +10,7 @@ import * as s from '../../core/schema.js';
 import { attachMedia } from '../media/access.js';
 import { presentProduct } from './present.js';
 import { searchTextOf } from './search-text.js';
-import { announceStall, canSeeStall, findStall, getOwnStall, getStall, lockSeller } from './stalls.js';
+import { announceProducts, canSeeStall, findStall, getOwnStall, getStall, lockSeller } from './stalls.js';
 
 const readPosition = cursorReader(s.integer(0, MARKET_LIMITS.productsEver));
 
@@ -102,14 +102,14 @@ export async function addProduct(ctx, user, stallId, { id, ...fields }) {
       .insertInto('products')
       .values(newProductRow(ctx, stall, last + 1, { ...fields, id }))
       .execute();
-    await announceStall(ctx, stall);
+    await announceProducts(ctx, stall);
   });
   return findProduct(ctx, productId);
 }
 
 export async function setProductFields(ctx, product, fields) {
   await ctx.db.updateTable('products').set(productColumns(ctx, fields)).where('id', '=', product.id).execute();
-  await announceStall(ctx, product.stall);
+  await announceProducts(ctx, product.stall);
 }
 
 /** Sets the fields that `fieldsFor(ctx, product)` gives, with the seller's product locked meanwhile. */
@@ -142,7 +142,7 @@ export async function stepStock(ctx, user, productId, { id, by }) {
 export const promoteProduct = (ctx, user, id) =>
   changeOwnProduct(ctx, user, id, async (ctx, product) => {
     const now = ctx.clock.now();
-    if (product.promotedUntil > now) return {};
+    if (isPromoted(product, now)) return {};
     if (!isAvailable(product)) throw conflict('promotion_needs_stock');
     await ctx.db
       .updateTable('products')

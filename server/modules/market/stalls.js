@@ -36,7 +36,10 @@ export async function getOwnStall(ctx, user, id) {
 /** Makes a seller's own changes take turns. Sales do not wait for it. */
 export const lockSeller = (ctx, userId) => lockKey(ctx, `seller:${userId}`);
 
-export const announceStall = (ctx, stall) => announceChange(ctx, [stall.ownerId], 'market');
+const announceStall = (ctx, stall) => announceChange(ctx, [stall.ownerId], 'market');
+
+/** Under a name of its own, so that a step in stock does not make the seller's phone fetch the whole Market again. */
+export const announceProducts = (ctx, stall) => announceChange(ctx, [stall.ownerId], 'catalogue');
 
 /** The columns that `changes` set, given the stall as it stood. */
 async function columnsOf(ctx, user, before, { hours, ...changes }) {

@@ -4,7 +4,7 @@ import { isAvailable, isLowOnStock } from '../../../domain/products.js';
 import { inTransaction } from '../../core/database/transaction.js';
 import { badRequest, conflict, notFound } from '../../core/refusal.js';
 import { presentProduct } from './present.js';
-import { announceStall, findStall } from './stalls.js';
+import { announceProducts, findStall } from './stalls.js';
 
 // What a sale needs of the market. A line is `{ productId, qty }`.
 
@@ -66,7 +66,7 @@ async function moveStock(ctx, products, differenceOf) {
     UPDATE products SET stock = move.stock, ran_low_at = move.ran_low_at, updated_at = ${now}
     FROM jsonb_to_recordset(${JSON.stringify(moves)}::jsonb) AS move (id uuid, stock integer, ran_low_at timestamptz)
     WHERE products.id = move.id`.execute(ctx.db);
-  await announceStall(ctx, await findStall(ctx, products[0].stallId));
+  await announceProducts(ctx, await findStall(ctx, products[0].stallId));
 }
 
 /** Takes every line of one stall, or refuses and takes none. Returns the lines that were counted: release only those. */

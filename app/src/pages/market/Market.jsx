@@ -13,6 +13,7 @@ import Text from '../../components/Text';
 import Tile from '../../components/Tile';
 import Touchable from '../../components/Touchable';
 import { useMarketScope, usePromoted, useStalls } from '../../controllers/discovery';
+import { useHasStall } from '../../controllers/my-stall';
 import FilterChips from './FilterChips';
 import PromotedBanner from './PromotedBanner';
 import { QUICK_LINKS } from './quick-links';
@@ -28,6 +29,7 @@ const Market = ({ navigation }) => {
   const [filters, setFilters] = useState(NO_FILTERS);
   const stalls = useStalls({ ...params, category, ...filters });
   const promoted = usePromoted(params);
+  const hasStall = useHasStall();
 
   const showAll = () => {
     setCategory(undefined);
@@ -56,8 +58,14 @@ const Market = ({ navigation }) => {
         </Text>
       </Touchable>
       <View className="flex-row px-2 py-3">
-        {QUICK_LINKS.map(({ route, icon, label }) => (
-          <Tile key={route} icon={icon} label={t(label)} className="w-1/4" onPress={() => navigation.navigate(route)} />
+        {QUICK_LINKS.map(({ route, icon, label, withoutStall = label }) => (
+          <Tile
+            key={route}
+            icon={icon}
+            label={t(hasStall ? label : withoutStall)}
+            className="w-1/4"
+            onPress={() => navigation.navigate(route)}
+          />
         ))}
       </View>
       <PromotedBanner key={country} products={promoted} />

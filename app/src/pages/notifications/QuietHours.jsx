@@ -5,7 +5,7 @@ import Button from '../../components/Button';
 import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
 import { changeSettings } from '../../controllers/notification-settings';
-import TimeField from './TimeField';
+import TimeField from '../../components/TimeField';
 
 const EXCEPTION_ICONS = { allowOrders: 'receipt-outline', allowCalls: 'call-outline' };
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../components/Button';
-import Chips from '../../components/Chips';
-import Field from '../../components/Field';
-import SelectField from '../../components/SelectField';
-import Sheet from '../../components/Sheet';
+import Button from './Button';
+import Chips from './Chips';
+import Field from './Field';
+import SelectField from './SelectField';
+import Sheet from './Sheet';
 
 const optionsOf = (count, step) =>
   Array.from({ length: count }, (_, index) => String(index * step).padStart(2, '0')).map((value) => ({
@@ -16,7 +16,7 @@ const optionsOf = (count, step) =>
 const HOURS = optionsOf(24, 1);
 const MINUTES = optionsOf(4, 15).map(({ value }) => ({ value, label: `:${value}` }));
 
-/** One end of quiet hours, as `22:00`. It may not equal the `other` end. */
+/** A time of day, as `22:00`. As one end of quiet hours, it may not equal the `other` end. */
 const TimeField = ({ label, value, other, onChange }) => {
   const { t } = useTranslation();
   const [draft, setDraft] = useState(null);
