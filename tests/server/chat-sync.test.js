@@ -156,7 +156,7 @@ test('C5: hidden and erased messages leave no unread count, also after a restart
   await becomes(() => [b.chat(id).unread, b.bodies(id), b.chat(id).peer.isDeleted], [0, ['', ''], true]);
   b.engine.markRead(id);
   await b.engine.saved();
-  assert.doesNotMatch([...b.disk.texts.values()].join(), /Abuse|More/);
+  assert.doesNotMatch([...b.disk.values.values()].join(), /Abuse|More/);
   await b.restart();
   assert.equal(b.chat(id).unread, 0);
   await b.caughtUp();
@@ -178,7 +178,7 @@ test('C6: a typing signal ends with the message, and clears by itself when the t
   assert.equal(typists(), undefined);
 });
 
-test('C7: 20,000 messages fit a small phone, which opens offline with its queue', async () => {
+test('C7: 20,000 messages fit a small phone, which opens offline with its queue', async (t) => {
   const { ann, b, chat, id } = await twoPeople();
   await fillChat(server.ctx, chat, ann, 20_000, (n) => `${n} `.padEnd(200, 'x'));
   await b.caughtUp();
@@ -190,17 +190,18 @@ test('C7: 20,000 messages fit a small phone, which opens offline with its queue'
   await b.engine.saved();
 
   await b.restart();
-  b.disk.reads = 0;
+  const read = t.mock.method(b.disk, 'read');
   await b.engine.show(id).catch(() => {});
   assert.deepEqual(statuses(b, id).slice(-4), ['sent', 'sending', 'sending', 'sending']);
   assert.equal(b.messages(id).at(-4).seq, 20_000);
-  assert.ok(b.disk.reads < 300_000, `Opening read ${b.disk.reads} bytes`);
+  const bytesRead = (await Promise.all(read.mock.calls.map(({ result }) => result))).join().length;
+  assert.ok(bytesRead < 300_000, `Opening read ${bytesRead} bytes`);
   assert.deepEqual(b.storageFailures, []);
 
-  b.disk.isBroken = true;
+  b.disk.bytes = 0;
   await assert.rejects(b.say(id, '4'), { code: 'storage_full' });
   assert.ok(b.storageFailures.length > 0);
-  b.disk.isBroken = false;
+  b.disk.bytes = Infinity;
   await b.restart();
   assert.deepEqual([b.chats().length, b.outbox.items().length], [1, 3]);
 });
@@ -210,7 +211,7 @@ test('a log whose chunks were evicted keeps its end, and fetches the rest again'
   await fillChat(server.ctx, chat, ann, 160, String);
   await b.caughtUp();
   await b.engine.saved();
-  b.disk.texts.delete([...b.disk.texts.keys()].find((key) => key.endsWith(`chat/${id}/1`)));
+  b.disk.values.delete([...b.disk.values.keys()].find((key) => key.endsWith(`chat/${id}/1`)));
   b.goOffline();
   await b.restart();
   await b.engine.show(id).catch(() => {});
@@ -322,7 +323,7 @@ test('a group leaves the phone on removal, and comes back without its past', asy
   await becomes(() => b.bodies(group.id), ['', 'Welcome back']);
 
   await ann.delete(`${members}/${ben.id}`);
-  await becomes(() => [b.chat(group.id), [...b.disk.texts.values()].join().includes(group.id)], [undefined, false]);
+  await becomes(() => [b.chat(group.id), [...b.disk.values.values()].join().includes(group.id)], [undefined, false]);
 });
 
 /** Drops, repeats and delays frames and requests, as `dice` falls. */

@@ -10,36 +10,15 @@ import { createSocket } from '../../app/src/controllers/socket-core.js';
 import { offlineError } from '../../app/src/helpers/api-error.js';
 import { systemClock } from '../../app/src/helpers/clock.js';
 import { createStorage } from '../../app/src/repository/storage-core.js';
+import { smallDisk } from '../../app/tests/support/small-disk.js';
 import { eventually } from './eventually.js';
 
 const QUICK = { firstMs: 10, longestMs: 80 };
 
-/** Storage with Android's limits. `reads` counts the bytes that have been read. */
-export function createDisk({ keyBytes = 2_000_000, totalBytes = 6_000_000 } = {}) {
-  const texts = new Map();
-  const disk = {
-    texts,
-    reads: 0,
-    bytes: () => [...texts.values()].reduce((sum, text) => sum + text.length, 0),
-    keys: async () => [...texts.keys()],
-    async read(keys) {
-      const found = keys.map((key) => texts.get(key) ?? null);
-      for (const text of found) disk.reads += text?.length ?? 0;
-      return found;
-    },
-    async write(key, text) {
-      const total = disk.bytes() - (texts.get(key)?.length ?? 0) + text.length;
-      if (disk.isBroken || text.length > keyBytes || total > totalBytes) throw new Error('The disk is full');
-      texts.set(key, text);
-    },
-    remove: async (keys) => keys.forEach((key) => texts.delete(key)),
-  };
-  return disk;
-}
-
 /** What a process that has been killed sees of the disk: nothing more gets through. */
 const untilKilled = (disk, life) => ({
-  ...disk,
+  keys: disk.keys,
+  read: (keys) => disk.read(keys),
   write: async (...values) => life.isAlive && disk.write(...values),
   remove: async (keys) => life.isAlive && disk.remove(keys),
 });
@@ -89,7 +68,7 @@ function createStore() {
 }
 
 /** The app's real storage, client, socket, outbox and chat engine, wired as the app wires them, without screens. */
-export async function openPhone(url, user, { disk = createDisk(), network: faults, answerMs = 10_000 } = {}) {
+export async function openPhone(url, user, { disk = smallDisk(), network: faults, answerMs = 10_000 } = {}) {
   const network = { url, requests: [], ...faults };
   const phone = { user, disk, network, clockOffsetMs: 0, alerts: [], refusals: [], storageFailures: [] };
   const timers = new Map();
