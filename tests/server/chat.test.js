@@ -213,7 +213,8 @@ describe('refusals', () => {
   test('a flood is told to wait, and others still get through', async () => {
     const [{ ann, chat }, calm] = [await pair(), await pair()];
     const a = await ann.connect();
-    for (let n = 0; n < 1500; n++) a.send({ type: 'message.send', id: randomUUID(), conversationId: chat.id, body: 'x' });
+    for (let n = 0; n < 1500; n++)
+      a.send({ type: 'message.send', id: randomUUID(), conversationId: chat.id, body: 'x' });
     assert.equal((await a.next('message.status', { status: 'failed' })).error.status, 429);
     assert.equal((await say(calm.ann, calm.chat, 'Still here')).seq, 1);
   });
@@ -378,7 +379,7 @@ describe('other modules', () => {
     assert.deepEqual([(await b.next('message.new')).alert, (await b.next('message.new')).alert], [false, true]);
   });
 
-  test("a shared card holds what its module says, not what the client claims", async () => {
+  test('a shared card holds what its module says, not what the client claims', async () => {
     const { ann, chat } = await pair();
     allowSharedCard(server.ctx, 'recipe', {
       schema: s.object({ recipeId: s.id }),

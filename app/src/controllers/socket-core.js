@@ -5,7 +5,7 @@ import { createEmitter } from '../helpers/emitter.js';
 
 const BAD_TOKEN = 4401;
 
-const TIMING = {
+export const SOCKET_TIMING = {
   ...BACK_OFF,
   /** Under half of the server's 150 s of patience, and about 12 KB an hour with TCP and TLS. */
   pingMs: 70_000,
@@ -28,7 +28,7 @@ const parseFrame = (text) => {
  * `ready` among them, and to `closed` and `unauthorized`.
  */
 export const createSocket = ({ connect, getToken, clock = systemClock, random = Math.random, timing: overrides }) => {
-  const timing = { ...TIMING, ...overrides };
+  const timing = { ...SOCKET_TIMING, ...overrides };
   const events = createEmitter();
   const timers = new Map();
   let link = null;
