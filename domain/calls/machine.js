@@ -46,7 +46,9 @@ const EVENTS = {
   dial: (call, { details }) => (isEngaged(call) ? call : { ...details, phase: 'preparing', rev: 0, others: [] }),
   accept: (call, { seat }) => (call?.phase === 'incoming' ? { ...call, phase: 'preparing', seat } : call),
   connected: (call, { now }) =>
-    ['connecting', 'reconnecting'].includes(call?.phase) ? { ...call, phase: 'active', since: call.since ?? now } : call,
+    ['connecting', 'reconnecting'].includes(call?.phase)
+      ? { ...call, phase: 'active', since: call.since ?? now }
+      : call,
   disconnected: (call) => (call?.phase === 'active' ? { ...call, phase: 'reconnecting' } : call),
   end: (call, { reason }) => (isEngaged(call) ? end(call, reason) : call),
   dismiss: (call) => (isEngaged(call) ? call : null),

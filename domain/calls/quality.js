@@ -20,7 +20,9 @@ export const withThinVoice = (sdp) =>
   sdp.replace(/^m=audio[^]*?(?=^m=|$(?![^]))/m, (section) => {
     const opus = /^a=rtpmap:(\d+) opus\//im.exec(section)?.[1];
     if (!opus) return section;
-    const unwanted = new RegExp(`^a=(fmtp:${opus} |ptime:|maxptime:|rtcp-fb:|extmap:\\d+ .*(transport-wide|send-time))`);
+    const unwanted = new RegExp(
+      `^a=(fmtp:${opus} |ptime:|maxptime:|rtcp-fb:|extmap:\\d+ .*(transport-wide|send-time))`,
+    );
     const kept = section.split(/\r?\n/).filter((line) => line && !unwanted.test(line));
     return [...kept, `a=fmtp:${opus} ${VOICE}`, `a=ptime:${PACKET_MS}`, ''].join('\r\n');
   });
@@ -43,5 +45,4 @@ export function judgeLink({ isPoor, streak }, { loss = 0, roundTripSeconds = 0 }
 }
 
 /** Whether a description names no address but the relay's. */
-export const isRelayOnly = (sdp) =>
-  (sdp.match(/^a=candidate:.*/gm) ?? []).every((line) => / typ relay\b/.test(line));
+export const isRelayOnly = (sdp) => (sdp.match(/^a=candidate:.*/gm) ?? []).every((line) => / typ relay\b/.test(line));

@@ -32,6 +32,10 @@ const ENVIRONMENT = {
     SMS_FROM: { type: 'string', maxLength: 15 },
     CODES_PER_DAY: { type: 'integer', minimum: 1, default: 10_000 },
     PAYMENT_GATEWAY: { type: 'string' },
+    TURN_PORT: { type: 'integer', minimum: 1, maximum: 65535 },
+    TURN_HOST: matching('^[\\w.-]+$'),
+    TURN_URLS: matching('^\\s*turns?:[^\\s,]+([\\s,]+turns?:[^\\s,]+)*[\\s,]*$'),
+    TURN_SECRET: { type: 'string', minLength: 16 },
     LOG_LEVEL: { type: 'string', enum: ['silent', 'error', 'warn', 'info', 'debug'] },
     RATE_LIMITS: { type: 'string', enum: ['on', 'off'], default: 'on' },
   },
@@ -63,6 +67,9 @@ export function loadConfig({ mode, port, dataDir, lan = false }, env = process.e
   if (settings.REDIS_URL && !settings.DATABASE_URL) {
     throw new StartupError('REDIS_URL joins several nodes, which must also share a DATABASE_URL.');
   }
+  if (Boolean(settings.TURN_URLS) !== Boolean(settings.TURN_SECRET)) {
+    throw new StartupError('TURN_URLS and TURN_SECRET go together: they name your coturn and its static-auth-secret.');
+  }
   return {
     mode,
     isDemo,
@@ -89,6 +96,12 @@ export function loadConfig({ mode, port, dataDir, lan = false }, env = process.e
     sms: { url: settings.SMPP_URL, from: settings.SMS_FROM },
     codesPerDay: settings.CODES_PER_DAY,
     paymentGateway: settings.PAYMENT_GATEWAY,
+    relay: {
+      port: settings.TURN_PORT,
+      host: settings.TURN_HOST,
+      urls: settings.TURN_URLS?.match(/[^\s,]+/g),
+      secret: settings.TURN_SECRET,
+    },
     logLevel: settings.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn'),
     hasRateLimits: settings.RATE_LIMITS === 'on',
   };

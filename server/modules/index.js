@@ -1,4 +1,5 @@
 import accounts from './accounts/index.js';
+import calls from './calls/index.js';
 import chat from './chat/index.js';
 import market from './market/index.js';
 import media from './media/index.js';
@@ -10,4 +11,16 @@ import ratings from './ratings/index.js';
 import tasks from './tasks/index.js';
 
 // A module imports only those before it.
-export const MODULES = [media, accounts, places, notifications, moderation, ratings, chat, tasks, market, orders];
+export const MODULES = [
+  media,
+  accounts,
+  places,
+  notifications,
+  moderation,
+  ratings,
+  chat,
+  tasks,
+  calls,
+  market,
+  orders,
+];

@@ -168,7 +168,9 @@ test('signals from outside, for an ended call, or past a limit are refused', asy
   for (const action of ['start', 'join', 'alive', 'describe']) {
     await assertRefused(devices[0].ask(action, fields), 409, 'call_ended');
   }
-  await Promise.allSettled(Array.from({ length: CALL_LIMITS.signals.points }, () => outsider.ask('sync')));
+  for (let sent = 0; sent < CALL_LIMITS.signals.points; sent++) {
+    outsider.socket.send({ type: 'call.signal', action: 'sync' });
+  }
   await assertRefused(outsider.ask('sync'), 429);
 });
 
@@ -208,6 +210,7 @@ test('the relay forwards within a call, and to nothing else', async (t) => {
   for (const client of [ours, theirs, stranger]) assert.equal(await client.permit(theirs.address), undefined);
   ours.send(outside, 'to the listener');
   stranger.send(theirs.address, 'from another call');
+  // Its answer shows that the relay has dealt with what the stranger sent before.
   await stranger.permit(theirs.address);
   ours.send(theirs.address, 'hello');
   await eventually(() => assert.deepEqual(theirs.received, ['hello']));

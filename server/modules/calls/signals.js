@@ -75,7 +75,10 @@ export function handleSignals(ctx, deadlines) {
     sync: action(findRinging, {}),
   };
 
-  const schema = { ...s.object({ action: s.oneOf(Object.keys(actions)) }, { id: s.text(40) }), additionalProperties: true };
+  const schema = {
+    ...s.object({ action: s.oneOf(Object.keys(actions)) }, { id: s.text(40) }),
+    additionalProperties: true,
+  };
   const refusalFrame = (frame, error) => replyTo(frame, { error });
   ctx.sockets.on(TYPE, { schema, refusalFrame }, async (frame, connection) => {
     const { handle, validate } = actions[frame.action];

@@ -16,7 +16,8 @@ const coturn = ({ urls, secret }) => ({
 
 async function chooseRelay({ config, log }) {
   if (config.relay.urls) return coturn(config.relay);
-  if (!config.redisUrl) return startEmbeddedRelay({ ...config.relay, address: config.host, isDemo: config.isDemo }, log);
+  if (!config.redisUrl)
+    return startEmbeddedRelay({ ...config.relay, address: config.host, isDemo: config.isDemo }, log);
   log.warn('Calls are off: several nodes must share one relay. Set TURN_URLS and TURN_SECRET.');
 }
 
