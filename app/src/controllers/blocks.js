@@ -1,7 +1,8 @@
 import { api } from './client';
 import { useAction, useList } from './queries';
 
-export const useBlockedPeople = () => useList('accounts', '/blocks');
+/** Every direct chat reads this, and the server says when it changes, so it is never fetched again for its age. */
+export const useBlockedPeople = (options) => useList('accounts', '/blocks', { staleTime: Infinity, ...options });
 
 /** Takes `{userId, blocked}`. */
 export const useSetBlocked = () =>

@@ -1,0 +1,8 @@
+import WithChat from '../WithChat';
+import OpenConversation from './OpenConversation';
+
+const Conversation = ({ route }) => (
+  <WithChat id={route.params.id}>{(chat) => <OpenConversation chat={chat} />}</WithChat>
+);
+
+export default Conversation;

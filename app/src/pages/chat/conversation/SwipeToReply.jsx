@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { Animated, PanResponder, View } from 'react-native';
+import { useLatest } from '../../../components/use-latest';
+import { isRightToLeft } from '../../../helpers/i18n';
+
+const STARTS_AT = 16;
+const REPLIES_AT = 56;
+
+const along = (distance) => (isRightToLeft() ? -distance : distance);
+
+const SwipeToReply = ({ enabled, onReply, children }) => {
+  const reply = useLatest(onReply);
+  const [offset] = useState(() => new Animated.Value(0));
+  const [{ panHandlers }] = useState(() =>
+    PanResponder.create({
+      onMoveShouldSetPanResponder: (event, { dx, dy }) => along(dx) > Math.max(STARTS_AT, 3 * Math.abs(dy)),
+      onPanResponderMove: (event, { dx }) => offset.setValue(along(Math.min(REPLIES_AT, Math.max(0, along(dx))))),
+      onPanResponderRelease: (event, { dx }) => along(dx) >= REPLIES_AT && reply(),
+      onPanResponderEnd: () => offset.setValue(0),
+    }),
+  );
+  return (
+    <View className="web:touch-pan-y" {...(enabled && panHandlers)}>
+      <Animated.View style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
+    </View>
+  );
+};
+
+export default SwipeToReply;

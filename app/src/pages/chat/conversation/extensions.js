@@ -1,0 +1,25 @@
+// What other modules add to a conversation. A `label` is a string's key; `show` may leave an entry out.
+
+/** `{value, label, Component, useBadge?(chat)}`, beside Messages. `Component` gets `{chat}`, and `?tab=value` opens it. */
+export const TABS = [];
+
+/** Components of `{chat}`, among the header's buttons. */
+export const HEADER_BUTTONS = [];
+
+/** `{icon, label, Sheet, show?(chat)}`, behind the composer's clip. `Sheet` gets `{chat, insertText, onClose}`. */
+export const ATTACHMENTS = [];
+
+/** `{icon, label, Sheet, show?(message)}`, in a message's menu. `Sheet` gets `{chat, message, onClose}`. */
+export const MESSAGE_ACTIONS = [];
+
+/** By `card.type`, a component of `{data, message, isOwn}`. It is drawn in a box with a white ground, 248 wide. */
+export const CARDS = {};
+
+/** By `message.kind`, for the kinds that chat does not draw itself: a component of `{message, isOwn}`, in a bubble. */
+export const MESSAGE_KINDS = {};
+
+/**
+ * Cards that a chat can be opened with, as `?card=TYPE&cardId=ID`, and that go with the next message. By type:
+ * `{Preview, dataOf(id)}`. `Preview` gets `{id}`, and shows above the composer.
+ */
+export const OPENING_CARDS = {};

@@ -1,0 +1,5 @@
+import Sticker from '../../../../components/picker/Sticker';
+
+const StickerContent = ({ message }) => <Sticker id={message.body} />;
+
+export default StickerContent;

@@ -1,0 +1,10 @@
+// What other modules add to the chat list. This is in the first download, so wrap anything large in `lazy`.
+
+/** Components among the header's buttons. */
+export const LIST_BUTTONS = [];
+
+/** Components of `{chat}`, beside a row's unread count. */
+export const ROW_MARKS = [];
+
+/** `{icon, label, Sheet}`, in the menu of a row and of a conversation. `Sheet` gets `{chat, onClose}`. */
+export const CHAT_ACTIONS = [];
