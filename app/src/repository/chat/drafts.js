@@ -2,7 +2,7 @@ import { createUserStore } from '../user-store';
 
 const useDrafts = createUserStore('chat-drafts', () => ({ drafts: {} }));
 
-/** `{text, replyToId?, mentionIds?}`, or nothing. */
+/** `{text, replyToId?, mentions}`, or nothing. */
 export const useDraft = (conversationId) => useDrafts(({ drafts }) => drafts[conversationId]);
 
 export const useAllDrafts = () => useDrafts(({ drafts }) => drafts);

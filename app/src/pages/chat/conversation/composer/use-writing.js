@@ -25,7 +25,7 @@ export const useWriting = (chatId, messages) => {
   const keep = useLatest(() => {
     if (kept.current === draft) return;
     kept.current = draft;
-    saveDraft(chatId, draft.text.trim() || draft.replyToId ? draft : null);
+    saveDraft(chatId, draft);
   });
   useEffect(() => {
     const timer = setTimeout(keep, draft.text ? DRAFT_MS : 0);

@@ -10,7 +10,7 @@ import StatusTicks from '../../StatusTicks';
 /** How far one of my messages has got with each member of a group. */
 const ReadBy = ({ chat, message: { seq, senderId }, onClose }) => {
   const { t } = useTranslation();
-  const members = useMembers(chat.id, { fresh: true });
+  const members = useMembers(chat.id, { staleTime: 0 });
   const readers = members.data
     ?.filter(({ id, joinedSeq }) => id !== senderId && joinedSeq < seq)
     .sort((one, other) => other.readSeq - one.readSeq || other.deliveredSeq - one.deliveredSeq);
