@@ -11,6 +11,7 @@ import { offlineError } from '../../app/src/helpers/api-error.js';
 import { systemClock } from '../../app/src/helpers/clock.js';
 import { createStorage } from '../../app/src/repository/storage-core.js';
 import { smallDisk } from '../../app/tests/support/small-disk.js';
+import { expand } from '../../domain/short-frames.js';
 import { eventually } from './eventually.js';
 
 const QUICK = { firstMs: 10, longestMs: 80 };
@@ -27,7 +28,7 @@ const untilKilled = (disk, life) => ({
 function connectThrough(network) {
   const ws = new WebSocket(`${network.url.replace('http', 'ws')}/ws`);
   const carry = (direction, text, pass) => {
-    const frame = JSON.parse(text);
+    const frame = expand(JSON.parse(text));
     if (['auth', 'ready'].includes(frame.type) || !network[direction]) pass();
     else network[direction](frame, pass);
   };

@@ -1,3 +1,4 @@
+import { expand, shorten } from '../../../domain/short-frames.js';
 import { offlineError } from '../helpers/api-error.js';
 import { BACK_OFF, backOffDelay } from '../helpers/back-off.js';
 import { systemClock } from '../helpers/clock.js';
@@ -17,7 +18,7 @@ export const SOCKET_TIMING = {
 
 const parseFrame = (text) => {
   try {
-    return JSON.parse(text);
+    return expand(JSON.parse(text));
   } catch {
     return null;
   }
@@ -67,7 +68,7 @@ export const createSocket = ({ connect, getToken, clock = systemClock, random = 
 
   const send = (frame) => {
     if (!ready) return false;
-    link.send(JSON.stringify(frame));
+    link.send(JSON.stringify(shorten(frame)));
     schedule('ping', timing.pingMs, probe);
     return true;
   };
@@ -92,7 +93,8 @@ export const createSocket = ({ connect, getToken, clock = systemClock, random = 
     const opened = connect();
     link = opened;
     schedule('answer', timing.connectMs, drop);
-    opened.onopen = () => opened === link && opened.send(JSON.stringify({ type: 'auth', token: getToken() }));
+    opened.onopen = () =>
+      opened === link && opened.send(JSON.stringify({ type: 'auth', token: getToken(), short: true }));
     opened.onmessage = ({ data }) => opened === link && receive(parseFrame(data));
     // A close event always follows.
     opened.onerror = () => {};

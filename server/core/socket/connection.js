@@ -1,4 +1,5 @@
 import { CORE_LIMITS } from '../../../domain/limits/core.js';
+import { shorten, shortenText } from '../../../domain/short-frames.js';
 
 const { socketBurst, socketFramesPerSecond, socketUnsentBytes } = CORE_LIMITS;
 
@@ -13,6 +14,7 @@ export class Connection {
   tokenHash;
   /** Set while the session is being looked up; frames wait for it. */
   identifying;
+  wantsShortFrames = false;
   heardAt = Date.now();
   #allowance = socketBurst;
 
@@ -21,13 +23,13 @@ export class Connection {
   }
 
   send(frame) {
-    this.sendText(JSON.stringify(frame));
+    this.sendText(JSON.stringify(this.wantsShortFrames ? shorten(frame) : frame));
   }
 
   sendText(text) {
     // A client that has stopped reading must not fill our memory. It catches up when it returns.
     if (this.socket.bufferedAmount > socketUnsentBytes) return this.socket.terminate();
-    this.socket.send(text);
+    this.socket.send(this.wantsShortFrames ? shortenText(text) : text);
   }
 
   /** Notes that a frame came, and says whether it is within the rate. */

@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 import { CORE_LIMITS } from '../../../domain/limits/core.js';
+import { expand } from '../../../domain/short-frames.js';
 import { checkAccess, hashToken } from '../identity.js';
 import { badRequest, Refusal, tooMany, unavailable } from '../refusal.js';
 import { validationRefusal } from '../validation.js';
@@ -18,7 +19,7 @@ const errorFrame = (frame, error) => ({
 
 function parseFrame(data) {
   try {
-    const frame = JSON.parse(data);
+    const frame = expand(JSON.parse(data));
     return typeof frame?.type === 'string' ? frame : undefined;
   } catch {
     return undefined;
@@ -74,6 +75,7 @@ function receive(ctx, connection, data) {
   if (connection.tokenHash) return dispatch(ctx, connection, frame, isWithinRate);
   if (frame?.type !== 'auth' || typeof frame.token !== 'string') return connection.socket.close(SIGNED_OUT);
   connection.tokenHash = hashToken(frame.token);
+  connection.wantsShortFrames = frame.short === true;
   identify(ctx, connection);
 }
 
