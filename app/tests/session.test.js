@@ -177,6 +177,24 @@ test('a query follows its own changes and a reconnection, and comes from the pho
   expect(await userStorage().cache.keys('query')).toEqual([]);
 });
 
+test('changes that come faster than answers neither starve a screen nor leave it out of date', async () => {
+  let count = 0;
+  server.routes['GET /busy'] = () => {
+    const answer = { count };
+    return new Promise((resolve) => setTimeout(resolve, 1000, answer));
+  };
+  const { result } = renderHook(() => useResource('feed', '/busy'), { wrapper });
+  while (count < 10) {
+    count += 1;
+    server.push({ type: 'changed', module: 'feed' });
+    await pass(300);
+  }
+  expect(result.current.data.count).toBeGreaterThan(0);
+  await pass(2500);
+  expect(result.current.data.count).toBe(10);
+  expect(requestsTo('/busy').length).toBeLessThan(6);
+});
+
 test('the data saver is on by default on cellular', async () => {
   const { result } = renderHook(useDataSaver);
   expect(result.current).toBe(false);

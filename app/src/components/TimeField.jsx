@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from './Button';
-import Chips from './Chips';
 import Field from './Field';
+import NumberGrid from './NumberGrid';
 import SelectField from './SelectField';
 import Sheet from './Sheet';
 
@@ -39,13 +39,13 @@ const TimeField = ({ label, value, other, onChange }) => {
         }
       >
         <Field label={t('notifications.quiet.hour')}>
-          <Chips wrap options={HOURS} value={hours} onChange={(chosen) => setDraft(`${chosen}:${minutes}`)} />
+          <NumberGrid options={HOURS} value={hours} onChange={(chosen) => setDraft(`${chosen}:${minutes}`)} />
         </Field>
         <Field
           label={t('notifications.quiet.minutes')}
           error={draft === other ? t('errors.quiet_hours_empty') : undefined}
         >
-          <Chips wrap options={MINUTES} value={minutes} onChange={(chosen) => setDraft(`${hours}:${chosen}`)} />
+          <NumberGrid options={MINUTES} value={minutes} onChange={(chosen) => setDraft(`${hours}:${chosen}`)} />
         </Field>
       </Sheet>
     </View>

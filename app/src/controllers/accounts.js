@@ -22,7 +22,7 @@ const fetchConfig = async () => {
 
 /** What this server offers, such as its ways to sign in and to pay. Needs no session. */
 export const useConfig = () =>
-  useQuery({ queryKey: [CONFIG], queryFn: fetchConfig, staleTime: 600_000, meta: { isPublic: true, modules: [] } });
+  useQuery({ queryKey: [CONFIG], queryFn: fetchConfig, staleTime: 600_000, meta: { isPublic: true } });
 
 /** Takes `{phone, country}` or `{email}`. */
 export const useRequestCode = () => useMutation({ mutationFn: (address) => api.post('/auth/request-code', address) });

@@ -18,6 +18,8 @@ export const queryClient = new QueryClient({
   },
 });
 
+const cache = queryClient.getQueryCache();
+
 const firstPages = (data) =>
   data?.pageParams
     ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
@@ -39,7 +41,7 @@ export const persister = createQueryPersister({
 
 export const isGone = (error) => error?.status === 403 || error?.status === 404;
 
-queryClient.getQueryCache().subscribe(({ query, action }) => {
+cache.subscribe(({ query, action }) => {
   if (!query.options.persister) return;
   if (action?.type === 'success' && action.manual) persister.persistQuery(query);
   if (action?.type === 'error' && isGone(action.error)) userStorage()?.cache.remove(`query-${query.queryHash}`);
@@ -47,20 +49,36 @@ queryClient.getQueryCache().subscribe(({ query, action }) => {
 
 const isOnScreen = (query) => query.observers.some(({ options }) => options.isOnScreen?.() ?? true);
 
-const refetchWhere = async (predicate) => {
-  const shown = { type: 'active', predicate: (query) => predicate(query) && isOnScreen(query) };
-  // A first load that is under way may have been answered before the change, and refetching would let it stand.
-  await queryClient.cancelQueries(shown);
-  await queryClient.invalidateQueries({ predicate, refetchType: 'none' });
-  await queryClient.refetchQueries(shown);
-};
+const untilIdle = (query) =>
+  new Promise((resolve) => {
+    const check = () => {
+      if (query.state.fetchStatus !== 'idle' && cache.get(query.queryHash) === query) return;
+      stop();
+      resolve();
+    };
+    const stop = cache.subscribe(check);
+    check();
+  });
+
+/**
+ * A request under way may have been answered before the change, so another follows it. Cancelling it instead would
+ * show nothing at all on a link where changes come faster than answers.
+ */
+const refetchWhere = (predicate) =>
+  Promise.all(
+    cache.findAll({ predicate }).map(async (query) => {
+      await untilIdle(query);
+      query.invalidate();
+      if (isOnScreen(query)) await refetchIfOutdated(query.queryKey);
+    }),
+  );
 
 let gathering = null;
 
 const isAffected = ({ meta }, changes) =>
   changes.some(
     ({ modules, id }) =>
-      modules.some((module) => meta?.modules.includes(module)) && (!id || !meta.id || meta.id === id),
+      modules.some((module) => meta?.modules?.includes(module)) && (!id || !meta.id || meta.id === id),
   );
 
 /**
@@ -80,8 +98,9 @@ export const refresh = (module, id) => {
   return gathering.done;
 };
 
-/** After a gap in the connection, anything may have changed unannounced. */
-export const refreshAll = () => refetchWhere(({ meta, state }) => meta?.modules.length > 0 || state.status === 'error');
+/** While there is no socket, anything may change unannounced. */
+export const refreshAll = () =>
+  refetchWhere(({ meta, state }) => meta?.modules?.length > 0 || state.status === 'error');
 
 /** For a screen that comes back to the front: fetches what changed while it was covered. */
 export const refetchIfOutdated = (queryKey) =>

@@ -1,5 +1,6 @@
+import { languageLoaded, t } from '../helpers/i18n';
 import { keepAppOffline } from '../helpers/offline-shell';
-import { toastError } from '../helpers/toast';
+import { toast, toastError } from '../helpers/toast';
 import { useConnection } from '../repository/connection';
 import { loadDeviceSettings } from '../repository/device-settings';
 import { pruneMedia } from '../repository/files';
@@ -19,12 +20,10 @@ let starting;
 const loadLaterModules = () => Promise.allSettled(LATER.map((load) => load()));
 
 const followChanges = () => {
-  let missedSome = false;
   const stops = [
     socket.on('changed', ({ module, id }) => refresh(module, id)),
     socket.on('changed', ({ module }) => module === 'accounts' && refreshMe()),
-    socket.on('closed', () => (missedSome = true)),
-    socket.on('ready', () => missedSome && refreshAll()),
+    socket.on('ready', refreshAll),
   ];
   refreshMe();
   loadLaterModules();
@@ -39,6 +38,11 @@ const onBackOnline = () => {
   if (signedIn) loadLaterModules();
 };
 
+const offerUpdate = async (reload) => {
+  await languageLoaded();
+  toast(t('connection.updated'), { action: { label: t('connection.reload'), onPress: reload } });
+};
+
 const start = async () => {
   onStorageFailure(toastError);
   watchConnection();
@@ -50,7 +54,7 @@ const start = async () => {
   await loadDeviceSettings();
   await restoreSession();
   revokeEndedSessions();
-  keepAppOffline();
+  keepAppOffline(offerUpdate);
   pruneMedia();
   if (useSession.getState().status === 'signedIn') await loadLaterModules();
 };

@@ -46,7 +46,7 @@ const Inbox = ({ navigation, route }) => {
           <IconButton
             icon="settings-outline"
             label={t('notifications.inbox.settings')}
-            onPress={() => navigation.navigate('NotificationSettings')}
+            onPress={() => navigation.navigate('NotificationSettings', undefined, { pop: true })}
           />
         </>
       }
