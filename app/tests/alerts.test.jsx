@@ -8,7 +8,8 @@ import { Linking, Platform } from 'react-native';
 import notifee, { AuthorizationStatus, EventType } from 'react-native-notify-kit';
 import { HOUR } from '../../domain/durations.js';
 import { DEFAULT_SETTINGS } from '../../domain/notifications/settings.js';
-import { offerNotifications, setOpenScreen, showAlerts } from '../src/controllers/alerts';
+import '../src/controllers/alert-feed';
+import { offerNotifications, showAlerts } from '../src/controllers/alerts';
 import { setUpBackground } from '../src/controllers/background';
 import { changeModule, changeSettings, mute } from '../src/controllers/notification-settings';
 import { queryClient } from '../src/controllers/queries';
@@ -18,7 +19,7 @@ import { beginSession, endSession } from '../src/controllers/session';
 import { newId } from '../src/helpers/ids';
 import { useWantedPath } from '../src/helpers/links';
 import Settings from '../src/pages/notifications/Settings';
-import { useAlertStage } from '../src/repository/alerts';
+import { setOpenScreen, useAlertStage } from '../src/repository/alerts';
 import { setDeviceSettings } from '../src/repository/device-settings';
 
 const isAndroid = Platform.OS === 'android';

@@ -63,9 +63,11 @@ onSession(() => {
     socket.on('closed', () => (isCaughtUp = false)),
     socket.on('notification.read', ({ links }) => links.forEach(clearAlerts)),
     socket.on('notification.settings', ({ settings }) => useSavedSettings.setState({ settings })),
+    useAlertStage.subscribe((now, before) => now.screen !== before.screen && readOpenScreen()),
     useConnection.subscribe((now, before) => now.foreground && !before.foreground && readOpenScreen()),
   ];
   isCaughtUp = false;
+  readOpenScreen();
   if (socket.isReady()) sync();
   return () => {
     stops.forEach((stop) => stop());

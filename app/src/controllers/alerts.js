@@ -145,12 +145,6 @@ export const readOpenScreen = () => {
   }
 };
 
-/** The navigation reports the path of the screen in front. */
-export const setOpenScreen = (screen) => {
-  useAlertStage.setState({ screen });
-  readOpenScreen();
-};
-
 export const dismissBanner = () => useAlertStage.setState({ banner: null });
 
 export const openAlert = (link) => {

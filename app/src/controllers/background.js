@@ -9,11 +9,11 @@ import {
 } from '../helpers/background';
 import { reportCrash } from '../helpers/crashes';
 import { currentLanguage, languageLoaded, setLanguage } from '../helpers/i18n';
+import { openPath } from '../helpers/links';
 import { watchAlertTaps } from '../helpers/system-alerts';
 import { useReachability } from '../repository/alerts';
 import { useConnection } from '../repository/connection';
 import { currentUser, readSavedSession } from '../repository/session';
-import { openAlert } from './alerts';
 import { catchUp } from './catch-up';
 import { startRuntime } from './runtime';
 import { onSession } from './session';
@@ -53,7 +53,7 @@ const runService = () => {
 /** Call it as the bundle loads. */
 export const setUpBackground = () => {
   defineBackgroundWork({ start: startUnseen, catchUp: catchUpUnseen });
-  watchAlertTaps(openAlert);
+  watchAlertTaps(openPath);
   onSession(() => {
     startCatchingUp().catch(reportCrash);
     return stopCatchingUp;

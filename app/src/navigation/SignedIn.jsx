@@ -8,16 +8,20 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import CrashBoundary from '../components/CrashBoundary';
-import AlertBanner from '../components/notifications/AlertBanner';
-import { setOpenScreen } from '../controllers/alerts';
+import { lazy } from '../components/lazy';
 import { forgetAddress, HAS_ADDRESS_BAR } from '../helpers/incoming-links';
 import { useWantedPath } from '../helpers/links';
+import { setOpenScreen } from '../repository/alerts';
 import { useOnline } from '../repository/connection';
 import { useSession } from '../repository/session';
 import Home from './Home';
 import { LINKS, PAGES, preloadPages } from './registry';
 import { STACK_OPTIONS, useNavigationLook } from './use-navigation-look';
 
+const AlertBanner = lazy(
+  () => import('../components/notifications/AlertBanner'),
+  () => null,
+);
 const Stack = createStackNavigator();
 const LINKING = { enabled: HAS_ADDRESS_BAR, prefixes: [], config: LINKS };
 
@@ -72,7 +76,7 @@ const SignedIn = () => {
         <Stack.Screen name="Home" component={Home} />
         {SCREENS}
       </Stack.Navigator>
-      <AlertBanner />
+      <AlertBanner key={online} />
     </NavigationContainer>
   );
 };

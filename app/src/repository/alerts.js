@@ -22,3 +22,5 @@ export const useReachability = createUserStore('reachability', () => ({ stayReac
 
 /** The path of the open screen, and the banner over it. */
 export const useAlertStage = create(() => ({ screen: null, banner: null }));
+
+export const setOpenScreen = (screen) => useAlertStage.setState({ screen });

@@ -31,7 +31,7 @@ export default async function orders(app, ctx) {
   publishSetting(ctx, 'gateway', kind);
 
   followAccounts(ctx, 'orders', traderAccounts);
-  registerAlertKinds(ctx, 'market', ALERT_KINDS);
+  registerAlertKinds(ctx, 'market', ALERT_KINDS, { first: true });
   registerTarget(ctx, 'order', reportedOrders);
   allowSharedCard(ctx, 'product', sharedProducts);
   registerRatable(ctx, 'order', ratedOrders);

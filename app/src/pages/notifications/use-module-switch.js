@@ -1,36 +1,35 @@
-import { useTranslation } from 'react-i18next';
+import { useEffect, useState } from 'react';
 import { confirm } from '../../components/dialogs';
 import { offerNotifications } from '../../controllers/alerts';
+import { useMyStall } from '../../controllers/my-stall';
 import { changeModule } from '../../controllers/notification-settings';
-import { useResource } from '../../controllers/queries';
-import { queueWrite } from '../../controllers/writes';
+import { changeStall } from '../../controllers/stall-edits';
+import { t } from '../../helpers/i18n';
 import { toast, toastError } from '../../helpers/toast';
-import { useMe } from '../../repository/session';
+
+const offerToClose = async () => {
+  const say = (key) => t(`notifications.closeStall.${key}`);
+  if (!(await confirm({ title: say('title'), message: say('message'), action: say('close'), cancel: say('keep') })))
+    return;
+  await changeStall({ isOpen: false });
+  toast(say('closed'));
+};
 
 /** Gives `switchModule(module, enabled)`. A seller who turns Market off is then asked about their open stall. */
 export const useModuleSwitch = () => {
-  const { t } = useTranslation();
-  const isSeller = useMe()?.roles.includes('seller');
-  const stall = useResource('market', '/me/stall', { enabled: isSeller }).data?.stall;
+  const catalogue = useMyStall().data;
+  const [justTurnedOff, setJustTurnedOff] = useState(false);
 
-  const offerToClose = async () => {
-    const words = (key) => t(`notifications.closeStall.${key}`);
-    if (
-      !(await confirm({
-        title: words('title'),
-        message: words('message'),
-        action: words('close'),
-        cancel: words('keep'),
-      }))
-    )
-      return;
-    await queueWrite({ module: 'market', method: 'patch', path: `/stalls/${stall.id}`, body: { isOpen: false } });
-    toast(words('closed'));
-  };
+  // On a slow link the switch may be faster than the stall.
+  useEffect(() => {
+    if (!justTurnedOff || !catalogue) return;
+    setJustTurnedOff(false);
+    if (catalogue.stall?.isOpen) offerToClose().catch(toastError);
+  }, [justTurnedOff, catalogue]);
 
   return (module, enabled) => {
     changeModule(module, { enabled });
     if (enabled) offerNotifications();
-    else if (module === 'market' && stall?.isOpen) offerToClose().catch(toastError);
+    if (module === 'market') setJustTurnedOff(!enabled);
   };
 };
