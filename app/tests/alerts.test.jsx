@@ -8,7 +8,6 @@ import { Linking, Platform } from 'react-native';
 import notifee, { AuthorizationStatus, EventType } from 'react-native-notify-kit';
 import { HOUR } from '../../domain/durations.js';
 import { DEFAULT_SETTINGS } from '../../domain/notifications/settings.js';
-import '../src/controllers/alert-feed';
 import { offerNotifications, showAlerts } from '../src/controllers/alerts';
 import { setUpBackground } from '../src/controllers/background';
 import { changeModule, changeSettings, mute } from '../src/controllers/notification-settings';

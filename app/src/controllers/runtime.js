@@ -1,3 +1,4 @@
+import { reportCrash } from '../helpers/crashes';
 import { languageLoaded, t } from '../helpers/i18n';
 import { keepAppOffline } from '../helpers/offline-shell';
 import { toast, toastError } from '../helpers/toast';
@@ -12,12 +13,13 @@ import { watchConnection } from './connection';
 import { refresh, refreshAll } from './query-client';
 import { expireSession, onSession, restoreSession } from './session';
 import { socket } from './socket';
-import { LATER } from './startup';
+import './startup';
 
 let starting;
 
-/** On the web a module may fail to arrive, so this runs again with each return of the connection. */
-const loadLaterModules = () => Promise.allSettled(LATER.map((load) => load()));
+/** On the web they may fail to arrive, so this runs again with each return of the connection. */
+const loadLaterModules = () =>
+  import('./later').catch((error) => error.name === 'AsyncRequireError' || reportCrash(error));
 
 const followChanges = () => {
   const stops = [

@@ -31,7 +31,7 @@ export const engineIfRunning = () => engine;
 export const onChatRefusal = (listener) => events.on('refusal', listener);
 
 // The chat list does not wait for the code that shows alerts. If that cannot be fetched, there is no connection.
-export const withAlerts = (use) => import('../alerts').then(use, () => {});
+export const withAlerts = (use) => import('../later').then(use, () => {});
 
 const toAlert = (message, userId) => {
   const chat = useChatState.getState().chats[message.conversationId];
