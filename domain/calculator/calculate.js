@@ -71,7 +71,7 @@ const evaluate = (node) => {
   const left = evaluate(node.left);
   if (node.operator === '%') return left.div(100);
   const right = evaluate(node.right);
-  if (node.operator === '/' && right.round(NOISE_PLACES).eq(0)) throw new SumError('sum_zero');
+  if (node.operator === '/' && right.round(NOISE_PLACES).eq(0)) throw new SumError('sum_zero_divisor');
   // As on a shop's calculator, 200 + 10% adds a tenth of 200.
   const isShare = node.right.operator === '%' && '+-'.includes(node.operator);
   return left[METHODS[node.operator]](isShare ? left.times(right) : right);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { mergeNote } from '../../domain/tasks/merge-note.js';
+import { splitIntoMessages } from '../../domain/tasks/notes.js';
 import { groupTasks, titlesOfLines } from '../../domain/tasks/tasks.js';
 
 test('a pasted list gives one title a line, and quantities keep their numbers', () => {
@@ -42,4 +43,11 @@ test('a merge never loses a line that was added', () => {
 test('a note of thousands of lines still merges', () => {
   const base = '\n'.repeat(5000);
   assert.equal(mergeNote({ base, stored: `${base}oil`, edited: `${base}salt` }).text, `${base}oil\nsalt`);
+});
+
+test('a long note is sent as messages that end between lines', () => {
+  const [line, word] = ['x'.repeat(3000), 'y'.repeat(5000)];
+  assert.deepEqual(splitIntoMessages(' short\nnote\n'), ['short\nnote']);
+  assert.deepEqual(splitIntoMessages(`${line}\n${line} z`), [line, `${line} z`]);
+  assert.deepEqual(splitIntoMessages(word), [word.slice(0, 4096), word.slice(4096)]);
 });

@@ -19,7 +19,8 @@ const merge = (earlier, later) => {
   const sums = (later.merge.add ?? [])
     .filter((field) => field in earlier.body && field in later.body)
     .map((field) => [field, earlier.body[field] + later.body[field]]);
-  return { ...later, body: { ...earlier.body, ...later.body, ...Object.fromEntries(sums) } };
+  const kept = (later.merge.keep ?? []).map((field) => [field, earlier.body[field]]);
+  return { ...later, body: { ...earlier.body, ...later.body, ...Object.fromEntries([...sums, ...kept]) } };
 };
 
 registerKind(KIND, { send, merge, settle: (result, { payload }) => refresh(payload.module) });
@@ -29,7 +30,8 @@ registerKind(KIND, { send, merge, settle: (result, { payload }) => refresh(paylo
  *
  * - `lane`: writes that share one go in order. It defaults to the path.
  * - `files`: `[{uri, purpose}]`, uploaded first. Wherever `body` holds one of those uris, it gets the file's url.
- * - `merge`: true folds this write into an unsent one to the same path; `{add: [field]}` also sums those fields.
+ * - `merge`: true folds this write into an unsent one to the same path; `{add: [field]}` also sums those fields,
+ *   and `{keep: [field]}` leaves them as they were.
  * - `patient`: keeps trying past 24 hours.
  * - `meta`: anything that screens need to show the write while it waits.
  */

@@ -1,7 +1,10 @@
 // What More leads to. An entry is `{icon, label, route, params?, show?(me)}`, and `label` is a string's key.
 
 /** Places to go, as a grid. */
-export const TILES = [{ icon: 'storefront-outline', label: 'myStall.title', route: 'MyStall' }];
+export const TILES = [
+  { icon: 'storefront-outline', label: 'myStall.title', route: 'MyStall' },
+  { icon: 'document-text-outline', label: 'notes.mine', route: 'Notes' },
+];
 
 /** Settings and the like, as rows. */
 export const ROWS = [

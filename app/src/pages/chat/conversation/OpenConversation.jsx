@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Header from '../../../components/Header';
@@ -35,6 +35,14 @@ const OpenConversation = ({ chat }) => {
     showTab(MESSAGES.value);
     timeline.current.jumpTo(message);
   };
+
+  // `?messageId=&seq=` opens the chat at that message.
+  const { messageId, seq } = params;
+  useEffect(() => {
+    if (!messageId) return;
+    timeline.current.jumpTo({ id: messageId, seq: Number(seq) });
+    navigation.setParams({ messageId: undefined, seq: undefined });
+  }, [messageId, seq, navigation]);
 
   const header = searching ? (
     <Header onBack={() => setSearch(null)}>

@@ -1,19 +1,21 @@
+import { CALCULATOR, MAKE_TASK, TASK_CARDS, TASK_TABS } from '../../tasks/in-chat';
+
 // What other modules add to a conversation. A `label` is a string's key; `show` may leave an entry out.
 
 /** `{value, label, Component, useBadge?(chat)}`, beside Messages. `Component` gets `{chat}`, and `?tab=value` opens it. */
-export const TABS = [];
+export const TABS = [...TASK_TABS];
 
 /** Components of `{chat}`, among the header's buttons. */
 export const HEADER_BUTTONS = [];
 
 /** `{icon, label, Sheet, show?(chat)}`, behind the composer's clip. `Sheet` gets `{chat, insertText, onClose}`. */
-export const ATTACHMENTS = [];
+export const ATTACHMENTS = [CALCULATOR];
 
-/** `{icon, label, Sheet, show?(message)}`, in a message's menu. `Sheet` gets `{chat, message, onClose}`. */
-export const MESSAGE_ACTIONS = [];
+/** `{icon, label, onPress(message), show?(message)}`, in a message's menu. */
+export const MESSAGE_ACTIONS = [MAKE_TASK];
 
 /** By `card.type`, a component of `{data, message, isOwn}`. It is drawn in a box with a white ground, 248 wide. */
-export const CARDS = {};
+export const CARDS = { ...TASK_CARDS };
 
 /** By `message.kind`, for the kinds that chat does not draw itself: a component of `{message, isOwn}`, in a bubble. */
 export const MESSAGE_KINDS = {};

@@ -46,8 +46,8 @@ export const openMessageMenu = (message, { chat, composer, openSheet }) => {
       hasWords && item('copy-outline', 'common.copy', () => copyText(message.body)),
       may.forward && item('arrow-redo-outline', 'chat.forward', opening(Forward)),
       may.edit && composer && item('create-outline', 'common.edit', () => composer.edit(message)),
-      ...MESSAGE_ACTIONS.filter(({ show }) => isStored && (show?.(message) ?? true)).map(({ icon, label, Sheet }) =>
-        item(icon, label, opening(Sheet)),
+      ...MESSAGE_ACTIONS.filter(({ show }) => isStored && (show?.(message) ?? true)).map(({ icon, label, onPress }) =>
+        item(icon, label, () => onPress(message)),
       ),
       isStored && !chat.peer && isOwnMessage(message) && item('checkmark-done', 'chat.readBy', opening(ReadBy)),
       may.report && item('flag-outline', 'report.action', opening(ReportSheet, report)),

@@ -1,7 +1,14 @@
+import { lazy } from '../../../components/lazy';
+
 // What other modules add to the chat list. This is in the first download, so wrap anything large in `lazy`.
 
 /** Components among the header's buttons. */
-export const LIST_BUTTONS = [];
+export const LIST_BUTTONS = [
+  lazy(
+    () => import('../../tasks/MyTasksButton'),
+    () => null,
+  ),
+];
 
 /** Components of `{chat}`, beside a row's unread count. */
 export const ROW_MARKS = [];

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useTaskChatById } from '../../../controllers/tasks/chat';
+import { useRound } from '../../../controllers/tasks/rounds';
+import Absent from '../Absent';
+import RoundBook from './RoundBook';
+
+const Round = ({ route }) => {
+  const { t } = useTranslation();
+  const { id, roundId } = route.params;
+  const chat = useTaskChatById(id);
+  const query = useRound(id, roundId);
+  if (!chat.data || !query.item) return <Absent title={t('rounds.round')} queries={[chat, query]} code="round_gone" />;
+  return <RoundBook chat={chat.data} round={query.item} />;
+};
+
+export default Round;
