@@ -35,7 +35,7 @@ function follow(call, { report, userId }) {
 
   const latest = { ...call, id: report.id, rev: report.rev };
   if (call.phase === 'incoming') return report.isRinging ? latest : null;
-  if (report.outcome) return end(latest, report.outcome);
+  if (report.outcome) return end(latest, report.caller.id === userId ? report.outcome : 'completed');
   if (!hasSeat) return call.phase === 'preparing' ? latest : end(latest, own ? 'moved' : 'lost');
   const others = report.people.filter((person) => person !== own);
   return { ...latest, others, phase: phaseWith(others, call) };

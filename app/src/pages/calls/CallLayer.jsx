@@ -1,0 +1,34 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Keyboard, Modal } from 'react-native';
+import { dismissCall, minimizeCall } from '../../controllers/calls/actions';
+import { SchemeContext } from '../../helpers/theme';
+import { useCall } from '../../repository/call';
+import CallBar from './CallBar';
+import CallScreen from './CallScreen';
+import IncomingCall from './IncomingCall';
+import { CALL_COLORS } from './look';
+
+const FILL = { flex: 1 };
+
+const CallLayer = () => {
+  const call = useCall((stage) => stage.call);
+  const isMinimized = useCall((stage) => stage.isMinimized);
+  useEffect(() => void (isMinimized || Keyboard.dismiss()), [isMinimized]);
+
+  if (!call) return null;
+  if (isMinimized) return <CallBar call={call} />;
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={call.phase === 'ended' ? dismissCall : minimizeCall}>
+      <StatusBar style="light" />
+      <SchemeContext.Provider value="dark">
+        <LinearGradient colors={CALL_COLORS.ground} style={FILL}>
+          {call.phase === 'incoming' ? <IncomingCall call={call} /> : <CallScreen call={call} />}
+        </LinearGradient>
+      </SchemeContext.Provider>
+    </Modal>
+  );
+};
+
+export default CallLayer;
