@@ -7,7 +7,7 @@ import { toast, toastError } from '../../helpers/toast';
 import { currentCall, useCall } from '../../repository/call';
 import { useConnection } from '../../repository/connection';
 import { chatTitle } from '../chat/wording';
-import './index';
+import './listen';
 import { dispatch, endCall, leave } from './state';
 
 let session;

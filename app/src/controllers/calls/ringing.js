@@ -1,5 +1,6 @@
 import { chatLink } from '../../../../domain/chat/messages.js';
 import { moduleSettings } from '../../../../domain/notifications/settings.js';
+import { ring, RINGS_IN_BACKGROUND } from '../../helpers/calls/sound';
 import { reportCrash } from '../../helpers/crashes';
 import { t } from '../../helpers/i18n';
 import { useConnection } from '../../repository/connection';
@@ -10,7 +11,6 @@ import { currentSettings } from '../notification-settings';
 export const startRinging = ({ id, conversationId, title, isVideo }) => {
   const link = `${chatLink(conversationId)}?call=${id}`;
   const body = t(`calls.incoming.${isVideo ? 'video' : 'voice'}`);
-  let isStopped = false;
   let stopTone;
   let alerting;
 
@@ -20,8 +20,6 @@ export const startRinging = ({ id, conversationId, title, isVideo }) => {
   };
 
   const follow = async () => {
-    const { ring, RINGS_IN_BACKGROUND } = await import('../../helpers/calls/sound');
-    if (isStopped) return;
     const { foreground } = useConnection.getState();
     if (!foreground && !RINGS_IN_BACKGROUND) silence();
     else if (moduleSettings(currentSettings(), 'chat').sound) stopTone ??= ring();
@@ -34,7 +32,6 @@ export const startRinging = ({ id, conversationId, title, isVideo }) => {
     (now, before) => now.foreground !== before.foreground && follow().catch(reportCrash),
   );
   return () => {
-    isStopped = true;
     unsubscribe();
     silence();
     // A notification that is still on its way must not be left ringing.

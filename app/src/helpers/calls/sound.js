@@ -68,8 +68,4 @@ export const holdCallSound = () => {
 /** Off is not `false`, which would force the earpiece even with a headset in. */
 export const setSpeaker = (isOn) => InCallManager.setForceSpeakerphoneOn(isOn || null);
 
-export const hasHeadset = async () => {
-  const { isWiredHeadsetPluggedIn: answer } = await InCallManager.getIsWiredHeadsetPluggedIn();
-  // iOS wraps its answer once more.
-  return answer === true || Boolean(answer?.isWiredHeadsetPluggedIn);
-};
+export const hasHeadset = async () => (await InCallManager.getIsWiredHeadsetPluggedIn()).isWiredHeadsetPluggedIn;

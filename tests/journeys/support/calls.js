@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { eventually } from '../../support/eventually.js';
+
+export const ALLOWED = { permissions: ['microphone', 'camera'] };
+
+/** Runs in the page before the app, and keeps hold of the connections, tracks and tones that the app makes. */
+export function watchMedia() {
+  const media = (window.media = { connections: [], tracks: [], tones: [] });
+  window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
+    construct(Connection, settings) {
+      media.connections.push(new Connection(...settings));
+      return media.connections.at(-1);
+    },
+  });
+  const { getUserMedia } = MediaDevices.prototype;
+  MediaDevices.prototype.getUserMedia = async function (constraints) {
+    const stream = await getUserMedia.call(this, constraints);
+    media.tracks.push(...stream.getTracks());
+    return stream;
+  };
+  const { play } = HTMLAudioElement.prototype;
+  HTMLAudioElement.prototype.play = function () {
+    media.tones.push(this);
+    return play.call(this);
+  };
+}
+
+/** What the browser itself says of each connection that is up. */
+export const linksOf = (phone) =>
+  phone.page.evaluate(() =>
+    Promise.all(
+      window.media.connections
+        .filter(({ connectionState }) => connectionState === 'connected')
+        .map(async (connection) => {
+          const report = await connection.getStats();
+          const find = (type, kind) => [...report.values()].find((stat) => stat.type === type && stat.kind === kind);
+          const pair = report.get(find('transport').selectedCandidatePairId);
+          const [local, remote] = [pair.localCandidateId, pair.remoteCandidateId].map((id) => report.get(id));
+          return {
+            route: [local.candidateType, remote.candidateType],
+            relayUrl: local.url,
+            audioBytes: find('inbound-rtp', 'audio')?.bytesReceived ?? 0,
+            frames: find('inbound-rtp', 'video')?.framesDecoded ?? 0,
+            width: find('inbound-rtp', 'video')?.frameWidth,
+          };
+        }),
+    ),
+  );
+
+/** Waits until sound, and pictures if asked, are arriving from each of `peers` others through the relay. */
+export async function receives(phone, { peers = 1, video = false } = {}) {
+  const before = await eventually(
+    async () => {
+      const links = await linksOf(phone);
+      assert.equal(links.length, peers);
+      return links;
+    },
+    { giveUpAfterMs: 40_000 },
+  );
+  return eventually(async () => {
+    const links = await linksOf(phone);
+    before.forEach(({ audioBytes, frames }, at) => {
+      assert.deepEqual(links[at].route, ['relay', 'relay']);
+      assert.ok(links[at].audioBytes > audioBytes, 'No sound is arriving');
+      if (video) assert.ok(links[at].frames > frames, 'No pictures are being decoded');
+    });
+    return links;
+  });
+}
+
+export const openDevices = (phone) =>
+  phone.page.evaluate(() =>
+    window.media.tracks.filter(({ readyState, enabled }) => readyState === 'live' && enabled).map(({ kind }) => kind),
+  );
+
+export const isSounding = (phone) =>
+  phone.page.evaluate(() => window.media.tones.some(({ paused, currentTime }) => !paused && currentTime > 0));
