@@ -71,7 +71,7 @@ module.exports = {
       {
         android: {
           icons: [{ name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' }],
-          foregroundService: { types: ['specialUse'], specialUseSubtype: STAY_REACHABLE },
+          foregroundService: { types: ['specialUse', 'microphone'], specialUseSubtype: STAY_REACHABLE },
         },
       },
     ],

@@ -5,6 +5,7 @@ const ANDROID_WANTED = {
   'the network': ['INTERNET', 'ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE'],
   'a pin, while the app is open': ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'],
   'photos, voice notes and calls': ['CAMERA', 'RECORD_AUDIO', 'MODIFY_AUDIO_SETTINGS', 'BLUETOOTH', 'WAKE_LOCK'],
+  'a call that goes on in the background': ['FOREGROUND_SERVICE_MICROPHONE'],
   'starting a chat': ['READ_CONTACTS'],
   'alerts and reminders': ['POST_NOTIFICATIONS', 'VIBRATE', 'RECEIVE_BOOT_COMPLETED'],
   'the opt-in "Stay reachable"': ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_SPECIAL_USE'],

@@ -1,9 +1,9 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
-import notifee, { AndroidForegroundServiceType, AndroidImportance } from 'react-native-notify-kit';
+import notifee, { AndroidForegroundServiceType } from 'react-native-notify-kit';
+import { holdService, releaseService } from './foreground-service';
 import { t } from './i18n';
-import { SMALL_ICON } from './system-alerts';
 
 const TASK = 'catch-up';
 const SERVICE = 'stay-reachable';
@@ -28,25 +28,16 @@ export const startCatchingUp = () => BackgroundTask.registerTaskAsync(TASK, { mi
 
 export const stopCatchingUp = () => BackgroundTask.unregisterTaskAsync(TASK);
 
-export const startStayingReachable = async () => {
-  const name = t('notifications.reachable.title');
-  await notifee.displayNotification({
-    id: SERVICE,
+export const startStayingReachable = () =>
+  holdService(SERVICE, {
+    name: t('notifications.reachable.title'),
     title: t('notifications.reachable.running'),
     body: t('notifications.reachable.runningHint'),
-    data: { link: '/notifications/settings' },
-    android: {
-      channelId: await notifee.createChannel({ id: SERVICE, name, importance: AndroidImportance.LOW, badge: false }),
-      asForegroundService: true,
-      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE],
-      ongoing: true,
-      smallIcon: SMALL_ICON,
-      pressAction: { id: 'default' },
-    },
+    link: '/notifications/settings',
+    type: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE,
   });
-};
 
-export const stopStayingReachable = () => notifee.stopForegroundService();
+export const stopStayingReachable = () => releaseService(SERVICE);
 
 /** What may still stop the service: Android's battery optimisation, and the maker's own power manager. */
 export const readBatteryLimits = async () => {

@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { callOwnsSound, onCallTakingSound } from './sound-owner';
 
 const SPEEDS = [1, 1.5, 2];
 const IDLE = { id: null, playing: false, seconds: 0 };
@@ -21,6 +22,8 @@ export const stopVoice = () => {
   useVoicePlayer.setState(IDLE);
 };
 
+onCallTakingSound(stopVoice);
+
 export const pauseVoice = () => {
   player?.pause();
   useVoicePlayer.setState({ playing: false });
@@ -28,8 +31,8 @@ export const pauseVoice = () => {
 
 const load = (id, uri, onError) => {
   stopVoice();
-  setAudioModeAsync({ playsInSilentMode: true });
-  player = createAudioPlayer({ uri }, { updateInterval: 100 });
+  if (!callOwnsSound()) setAudioModeAsync({ playsInSilentMode: true });
+  player = createAudioPlayer({ uri }, { updateInterval: 100, keepAudioSessionActive: callOwnsSound() });
   listeners.push(
     player.addListener('playbackStatusUpdate', ({ didJustFinish, error, playing, isBuffering, currentTime }) => {
       if (error) onError();

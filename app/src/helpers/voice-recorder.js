@@ -1,6 +1,7 @@
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { ApiError } from './api-error';
+import { callOwnsSound } from './sound-owner';
 import { stopVoice } from './voice-player';
 
 const BITS_PER_SECOND = 24_000;
@@ -42,12 +43,15 @@ export const useVoiceRecording = () => {
       clearInterval(timer);
       const durationMs = Math.round(recorder.getStatus().durationMillis);
       // iOS plays through the earpiece for as long as recording is allowed.
-      await recorder.stop().finally(() => setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }));
+      await recorder
+        .stop()
+        .finally(() => callOwnsSound() || setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }));
       return { uri: recorder.uri, durationMs };
     };
     finish.current = () => (stopping ??= stop());
 
     const start = async () => {
+      if (callOwnsSound()) return setError(new ApiError({ code: 'voice_during_call' }));
       stopVoice();
       if (!(await requestRecordingPermissionsAsync()).granted)
         return setError(new ApiError({ code: 'voice_not_allowed' }));

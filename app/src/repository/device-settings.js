@@ -20,9 +20,13 @@ export const setDeviceSettings = (changes) => {
   return deviceStorage.data.set(KEY, useDeviceSettings.getState()).catch(() => {});
 };
 
+const saves = (setting, cellular) => setting === 'always' || (setting === 'cellular' && cellular);
+
+export const isSavingData = () => saves(useDeviceSettings.getState().dataSaver, useConnection.getState().cellular);
+
 /** Whether media should wait for a tap right now. */
 export const useDataSaver = () => {
   const setting = useDeviceSettings((settings) => settings.dataSaver);
   const cellular = useConnection((connection) => connection.cellular);
-  return setting === 'always' || (setting === 'cellular' && cellular);
+  return saves(setting, cellular);
 };

@@ -32,10 +32,14 @@ export async function startJourneys(options) {
     await server.stop();
   });
 
-  /** A phone of its own for `user` (from `server.signIn`, or null), showing `path`. `settings` are Playwright's. */
-  async function open(user, path = '/', settings = {}) {
+  /**
+   * A phone of its own for `user` (from `server.signIn`, or null), showing `path`. `settings` are Playwright's,
+   * and `script` runs in each page before the app.
+   */
+  async function open(user, path = '/', { script, ...settings } = {}) {
     const storageState = user ? savedSession(server.url, user.token, await user.get('/me')) : undefined;
     const context = await browser.newContext({ ...SMALL_PHONE, storageState, ...settings });
+    if (script) await context.addInitScript(script);
     context.setDefaultTimeout(WAIT_MS);
     context.on('weberror', (fault) => faults.push(fault.error().stack));
     context.on('request', (request) => {

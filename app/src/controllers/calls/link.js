@@ -26,7 +26,9 @@ export const createLink = ({ leads, iceServers, outgoing, expectsVideo, describe
 
   const tune = () => {
     const { tracks, ...limits } = outgoing();
-    connection?.send(tracks, videoEncoding({ ...limits, isPaused: quality.isPoor || !tracks.video })).catch(reportCrash);
+    connection
+      ?.send(tracks, videoEncoding({ ...limits, isPaused: quality.isPoor || !tracks.video }))
+      .catch(reportCrash);
   };
 
   const onState = (state) => {

@@ -1,5 +1,6 @@
 import { plainEmojiText } from '../../../../domain/expressions.js';
 import { t } from '../../helpers/i18n';
+import { describeCall } from '../calls/wording';
 
 const nameOr = (name) => name || t('messageText.deletedAccount');
 
@@ -19,6 +20,7 @@ export const messageText = (message) => {
   const { kind, body, removal, system, card } = message;
   const label = `messageText.kinds.${kind}`;
   if (removal) return t(`messageText.removals.${removal}`);
+  if (message.call) return describeCall(message).title;
   if (system) {
     const people = { actor: nameOr(message.senderName), names: namesOf(message) };
     return worded(`systemLines.${system.code}`, label, { ...people, ...system.params });

@@ -46,7 +46,10 @@ const CallBar = ({ call }) => {
             onPress={toggleMute}
           />
           <Touchable label={t('calls.hangUp')} onPress={hangUp} className="h-12 w-14 items-center justify-center">
-            <View className="h-8 w-11 items-center justify-center rounded-full" style={{ backgroundColor: CALL_COLORS.end }}>
+            <View
+              className="h-8 w-11 items-center justify-center rounded-full"
+              style={{ backgroundColor: CALL_COLORS.end }}
+            >
               <Icon name="call" size={18} color="white" style={HUNG_UP} />
             </View>
           </Touchable>

@@ -9,7 +9,12 @@ const CallButtons = ({ chat }) => {
   return (
     <>
       <IconButton icon="videocam-outline" label={t('calls.video')} onPress={() => startCall(chat, { isVideo: true })} />
-      <IconButton icon="call-outline" size={21} label={t('calls.voice')} onPress={() => startCall(chat, { isVideo: false })} />
+      <IconButton
+        icon="call-outline"
+        size={21}
+        label={t('calls.voice')}
+        onPress={() => startCall(chat, { isVideo: false })}
+      />
     </>
   );
 };

@@ -20,7 +20,11 @@ const CallLayer = () => {
   if (!call) return null;
   if (isMinimized) return <CallBar call={call} />;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={call.phase === 'ended' ? dismissCall : minimizeCall}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={call.phase === 'ended' ? dismissCall : minimizeCall}
+    >
       <StatusBar style="light" />
       <SchemeContext.Provider value="dark">
         <LinearGradient colors={CALL_COLORS.ground} style={FILL}>

@@ -42,7 +42,11 @@ const CallScreen = ({ call }) => {
   return (
     <View className="flex-1">
       {backdrop}
-      <LinearGradient colors={shade} locations={[0.55, 1]} style={{ paddingTop: top + 8, paddingBottom: backdrop ? 56 : 12 }}>
+      <LinearGradient
+        colors={shade}
+        locations={[0.55, 1]}
+        style={{ paddingTop: top + 8, paddingBottom: backdrop ? 56 : 12 }}
+      >
         <View className="min-h-11 flex-row items-start px-2">
           <View className="w-11">
             {phase !== 'ended' && (

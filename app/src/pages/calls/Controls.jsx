@@ -36,7 +36,12 @@ const Controls = () => {
       onPress: toggleCamera,
     },
     preview &&
-      canFlip && { icon: 'camera-reverse', caption: t('calls.flip'), label: t('calls.switchCamera'), onPress: flipCamera },
+      canFlip && {
+        icon: 'camera-reverse',
+        caption: t('calls.flip'),
+        label: t('calls.switchCamera'),
+        onPress: flipCamera,
+      },
     {
       icon: isMuted ? 'mic-off' : 'mic',
       caption: t(isMuted ? 'calls.unmute' : 'calls.mute'),

@@ -15,7 +15,9 @@ const GroupGrid = ({ others }) => {
   const tiles = [
     ...others.map((person) => {
       const link = links[person.id];
-      return <PersonTile key={person.id} person={person} stream={pictureOf(person, link)} note={noteOn(person, link)} />;
+      return (
+        <PersonTile key={person.id} person={person} stream={pictureOf(person, link)} note={noteOn(person, link)} />
+      );
     }),
     <PersonTile
       key="own"
