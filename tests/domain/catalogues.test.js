@@ -31,7 +31,7 @@ function placeholdersOf(entries) {
 
 const reference = entriesOf(DEFAULT_LANGUAGE);
 const keys = new Set(reference.map(([key]) => baseOf(key)));
-const source = ['app/src', 'server', 'domain'].flatMap((folder) => readAll(folder, /\.jsx?$/)).join('\n');
+const source = ['app/src', 'server', 'domain'].flatMap((folder) => readAll(folder, /\.(jsx?|sql)$/)).join('\n');
 
 for (const language of LANGUAGE_CODES) {
   const entries = entriesOf(language);

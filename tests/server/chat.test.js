@@ -140,6 +140,10 @@ describe('the log', () => {
     assert.equal((await messagesOf(ann, group)).at(-1).status, 'read');
     await say(ann, group, 'Later');
     assert.equal((await summaryOf(ben, group)).unread, 1);
+
+    await ben.post(`/conversations/${group.id}/read`, { seq: seq + 1 });
+    await cal.delete(`/conversations/${group.id}/members/${cal.id}`);
+    await a.next('message.status', { userId: undefined, status: 'read', seq: seq + 1 });
   });
 
   test('replies, mentions, edits and reactions', async () => {

@@ -10,7 +10,7 @@ const NAMES_IN_A_LINE = 3;
 /** Stores rows in one statement. Each outcome is `{ refusal, isRepeat, seq, rev, membersRev, alertAs, sentAt }`. */
 export async function appendMessages(ctx, rows, { isFromUsers }) {
   const column = (name) => rows.map((row) => row[name] ?? null);
-  const sentAt = ctx.clock.now();
+  const sentAt = ctx.clock.now().toISOString();
   const { rows: outcomes } = await sql`SELECT * FROM append_messages(
     ${column('id')}, ${column('conversationId')}, ${column('senderId')}, ${column('kind')}, ${column('body')},
     ${column('details')}, ${sentAt}, ${isFromUsers})`.execute(ctx.db);

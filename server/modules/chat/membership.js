@@ -2,9 +2,9 @@ import { CHAT_LIMITS } from '../../../domain/limits/chat.js';
 import { defineHandIn } from '../../core/hand-ins.js';
 import { conflict } from '../../core/refusal.js';
 import { announceChange } from '../../core/socket/hub.js';
+import { stopWaitingFor } from './group-progress.js';
 import { postMessage } from './log.js';
 import { CHANGED, currentMembers, memberIdsOf } from './members.js';
-import { reportGroupProgress } from './receipts.js';
 import { noteMembersChanged } from './rosters.js';
 
 const followers = defineHandIn();
@@ -95,7 +95,7 @@ export async function dismiss(ctx, { id: conversationId, type }, userId, actorId
   if (type === 'group') {
     await postLine(ctx, conversationId, actorId === userId ? 'left' : 'removed', { actorId, userIds: [userId] });
     await ensureAdmin(ctx, conversationId, userId);
-    await reportGroupProgress(ctx, conversationId);
+    await stopWaitingFor(ctx, conversationId, userId);
   }
   await tellModules(ctx, 'removed', { conversationId, userId });
   await announceChange(ctx, [userId], 'chat', conversationId);

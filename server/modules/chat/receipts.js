@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { CHAT_LIMITS } from '../../../domain/limits/chat.js';
-import { afterCommit, inTransaction } from '../../core/database/transaction.js';
 import { createBatcher } from './batcher.js';
-import { lockConversation, refusalOf } from './members.js';
+import { reportGroupProgress, statusFrame } from './group-progress.js';
+import { refusalOf } from './members.js';
 import { rosterOf } from './rosters.js';
 import { perServer } from './state.js';
 
@@ -61,58 +61,6 @@ async function moveCursors(ctx, cursors) {
   return rows;
 }
 
-const statusFrame = (conversationId, userId, status, seq) => ({
-  type: 'message.status',
-  conversationId,
-  userId,
-  status,
-  seq,
-});
-
-// The lowest cursor among the others is the lowest of all, or for the member who holds that, the second lowest.
-const lowestOfOthers = (cursor) =>
-  sql.raw(`CASE WHEN member.${cursor} = lowest.${cursor}[1] THEN lowest.${cursor}[2] ELSE lowest.${cursor}[1] END`);
-
-const hasSentUpTo = (cursor) =>
-  sql.raw(`(reached.${cursor} > member.others_${cursor} AND EXISTS (
-    SELECT FROM messages WHERE conversation_id = member.conversation_id AND sender_id = member.user_id
-      AND seq > member.others_${cursor} AND seq <= reached.${cursor}))`);
-
-/** Tells a group's senders when everyone else has their messages, or has read them. These frames name no user. */
-export const reportGroupProgress = (ctx, conversationId) =>
-  inTransaction(ctx, async (ctx) => {
-    await lockConversation(ctx, conversationId);
-    const { rows } = await sql`
-      WITH members AS MATERIALIZED (
-        SELECT * FROM conversation_members WHERE conversation_id = ${conversationId} AND NOT has_left
-      ), lowest AS (
-        SELECT (array_agg(delivered_seq ORDER BY delivered_seq))[1:2] AS delivered_seq,
-          (array_agg(read_seq ORDER BY read_seq))[1:2] AS read_seq
-        FROM members
-      ), progress AS (
-        SELECT member.user_id, reached.*, ${hasSentUpTo('delivered_seq')} AS is_delivered,
-          ${hasSentUpTo('read_seq')} AS is_read
-        FROM members member, lowest, LATERAL (
-          SELECT ${lowestOfOthers('delivered_seq')} AS delivered_seq, ${lowestOfOthers('read_seq')} AS read_seq
-        ) reached
-        WHERE reached.delivered_seq > member.others_delivered_seq OR reached.read_seq > member.others_read_seq
-      )
-      UPDATE conversation_members member
-      SET others_delivered_seq = greatest(others_delivered_seq, progress.delivered_seq),
-        others_read_seq = greatest(others_read_seq, progress.read_seq),
-        changed_by = CASE WHEN is_delivered OR is_read THEN pg_current_xact_id() ELSE changed_by END
-      FROM progress WHERE member.conversation_id = ${conversationId} AND member.user_id = progress.user_id
-      RETURNING progress.*`.execute(ctx.db);
-
-    await afterCommit(ctx, ({ sockets }) => {
-      for (const { userId, deliveredSeq, readSeq, isDelivered, isRead } of rows) {
-        const tell = (status, seq) => sockets.send([userId], statusFrame(conversationId, undefined, status, seq));
-        if (isDelivered && deliveredSeq > readSeq) tell('delivered', deliveredSeq);
-        if (isRead) tell('read', readSeq);
-      }
-    });
-  });
-
 async function tellSenders(ctx, { conversationId, userId, isGroup, deliveredSeq, readSeq, deliveredFrom, readFrom }) {
   const { members = [] } = isGroup ? await rosterOf(ctx, conversationId) : {};
   if (members.length > CHAT_LIMITS.groupSizeForEachReceipt) return;
@@ -127,7 +75,7 @@ async function tellSenders(ctx, { conversationId, userId, isGroup, deliveredSeq,
 async function storeReceipts(ctx, receipts) {
   const cursors = coalesce(receipts);
   const moves = await moveCursors(ctx, [...cursors.values()]);
-  const groupIds = new Set();
+  const sendersByGroup = new Map();
   for (const move of moves) {
     const { conversationId, userId, readSeq } = move;
     if (move.hasReadMore) {
@@ -136,9 +84,12 @@ async function storeReceipts(ctx, receipts) {
     }
     if (move.readFrom.length + move.deliveredFrom.length === 0) continue;
     await tellSenders(ctx, move);
-    if (move.isGroup) groupIds.add(conversationId);
+    if (!move.isGroup) continue;
+    const senderIds = [...(sendersByGroup.get(conversationId) ?? []), ...move.readFrom, ...move.deliveredFrom];
+    sendersByGroup.set(conversationId, new Set(senderIds));
   }
-  for (const conversationId of groupIds) await reportGroupProgress(ctx, conversationId);
+  for (const [conversationId, senderIds] of sendersByGroup)
+    await reportGroupProgress(ctx, conversationId, [...senderIds]);
   const accepted = new Set(moves.map(keyOf));
   return receipts.map((receipt) => accepted.has(keyOf(receipt)));
 }

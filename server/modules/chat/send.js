@@ -14,21 +14,14 @@ import { perServer } from './state.js';
 const MEDIA_KINDS = { image: 'picture', voice: 'audio' };
 const IS_EXPRESSION = { sticker: isSticker, gif: isGif };
 
-async function storeBatch(ctx, sends) {
-  const rows = sends.map(({ row }) => row);
-  const outcomes = await appendMessages(ctx, rows, { isFromUsers: true });
-  const stored = outcomes.flatMap(({ refusal, isRepeat, seq, rev, sentAt, membersRev, alertAs }, at) => {
-    if (refusal || isRepeat) return [];
-    const { row, except } = sends[at];
-    Object.assign(row, { seq, rev, sentAt }, alertAs && { details: { ...row.details, alertAs } });
-    return { row, membersRev, except };
-  });
-  // They are stored whatever happens next, and those who miss them live will fetch them.
-  await deliverNew(ctx, stored).catch((error) => ctx.log.error({ err: error }, 'Messages could not be passed on'));
-  return outcomes;
-}
-
-const storeOf = perServer((ctx) => createBatcher((sends) => storeBatch(ctx, sends)));
+// Two stages, so that the database takes the next batch while this one is passed on.
+const storeOf = perServer((ctx) => createBatcher((rows) => appendMessages(ctx, rows, { isFromUsers: true })));
+const deliverOf = perServer((ctx) =>
+  createBatcher((stored) =>
+    // They are stored whatever happens here, and those who miss them live will fetch them.
+    deliverNew(ctx, stored).catch((error) => void ctx.log.error({ err: error }, 'Messages could not be passed on')),
+  ),
+);
 
 function checkBody({ kind, body }) {
   if (kind === 'text' && !body.trim()) throw badField('body', 'message_empty');
@@ -82,9 +75,13 @@ export async function prepareMessage(ctx, user, draft) {
 
 /** Stores a prepared row and passes it on. Resolves to `{ row, isRepeat }` once it is committed. */
 export async function storeMessage(ctx, row, { except } = {}) {
-  const { refusal, isRepeat } = await storeOf(ctx)({ row, except });
+  const { refusal, isRepeat, seq, rev, sentAt, membersRev, alertAs } = await storeOf(ctx)(row);
   if (refusal) throw refusalOf(refusal);
-  return { row: isRepeat ? await findMessage(ctx, row.id) : row, isRepeat };
+  if (isRepeat) return { row: await findMessage(ctx, row.id), isRepeat };
+
+  Object.assign(row, { seq, rev, sentAt }, alertAs && { details: { ...row.details, alertAs } });
+  await deliverOf(ctx)({ row, membersRev, except });
+  return { row, isRepeat };
 }
 
 export async function presentToSender(ctx, row) {
