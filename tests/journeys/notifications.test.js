@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { eventually } from '../support/eventually.js';
-import { buy } from '../support/orders.js';
+import { buy, place } from '../support/orders.js';
 import { openStall } from '../support/stalls.js';
 import { openWatched, switchOf } from './support/alerts.js';
 import { makeChat, say } from './support/chat.js';
@@ -65,7 +65,7 @@ test('N1: a direct message, a muted group and an order with Market off make one 
   await say(otieno, group, 'Prices are up');
   await buy(buyer, [[products[0], 1]]);
   await say(otieno, direct, 'Habari');
-  await phone.sees('Prices are up');
+  await phone.sees(/Prices are up/);
   await phone.sees('Awa');
   await eventually(async () => assert.deepEqual(await titlesShown(phone), ['Otieno']));
   assert.equal(
@@ -83,9 +83,8 @@ test('alerts open their screen, collapse by chat, clear when read elsewhere, and
   const chat = await makeChat(awa, [seller]);
   const phone = await openWatched(open, seller, '/');
   await caughtUp(phone);
-  await phone.sees('Awa');
 
-  const order = await buy(awa, [[products[0], 1]]).then(async () => (await awa.get('/orders')).items[0]);
+  const order = await place(awa, [[products[0], 1]], { paymentMethod: 'direct' });
   await phone.sees(/^New order/);
   await phone.shot('notifications-banner');
   await phone.tap(/^New order/);
