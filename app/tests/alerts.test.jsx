@@ -7,7 +7,7 @@ import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import notifee, { AuthorizationStatus, EventType } from 'react-native-notify-kit';
 import { HOUR } from '../../domain/durations.js';
-import { DEFAULT_SETTINGS } from '../../domain/notifications/settings.js';
+import { DEFAULT_SETTINGS, withModuleChanges } from '../../domain/notifications/settings.js';
 import { offerNotifications, showAlerts } from '../src/controllers/alerts';
 import { setUpBackground } from '../src/controllers/background';
 import { changeModule, changeSettings, mute } from '../src/controllers/notification-settings';
@@ -132,6 +132,17 @@ test('settings changed offline hold at once, and reach the server in order', asy
   await pass(2000);
   const written = server.requests.filter(({ method }) => method === 'PUT').map(({ url }) => url);
   expect(written).toEqual(['/notification-prefs/chat', '/notification-prefs/market', '/notification-mutes/group']);
+});
+
+test('messages fetched late are not replayed if Chat was off when they were sent', async () => {
+  setAppState('background');
+  const settings = withModuleChanges(DEFAULT_SETTINGS, 'chat', { onSince: '2027-03-05T12:00:00Z' });
+  server.push({ type: 'notification.settings', settings });
+  await showAlerts([
+    message({ sentAt: '2027-03-05T11:59:00Z' }),
+    message({ sentAt: '2027-03-05T12:01:00Z', body: 'After' }),
+  ]);
+  expect(displayed()).toMatchObject([{ body: 'After' }]);
 });
 
 test('reading on another device takes an alert down, and opening its screen reads it for the others', async () => {

@@ -25,3 +25,9 @@ export function decideAlert(settings, alert, now) {
   const silencedBy = findSilencer(settings, alert, now);
   return { alert: silencedBy === null, silencedBy };
 }
+
+/** For a chat message that a device fetches late, and that has no inbox row to say whether it was silenced then. */
+export function wasSilenced(settings, alert, sentAt) {
+  const { onSince } = moduleSettings(settings, alert.module);
+  return sentAt < new Date(onSince ?? 0) || findSilencer(settings, alert, sentAt) !== null;
+}

@@ -217,6 +217,7 @@ test('a device that was away gets what is still due, and never what was silenced
   const second = await sync(socket, { after: first.now });
   assert.deepEqual([second.items.map(({ link }) => link), second.readLinks], [['/due'], ['/read']]);
   assert.deepEqual((await sync(socket, { after: second.now })).items, []);
+  assert.ok(second.settings.modules.market.onSince >= first.now);
 });
 
 test('an alert for 1,000 people takes two queries', async () => {

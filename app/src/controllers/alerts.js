@@ -1,11 +1,11 @@
-import { decideAlert } from '../../../domain/notifications/decide.js';
+import { decideAlert, wasSilenced } from '../../../domain/notifications/decide.js';
 import { TEST_KIND } from '../../../domain/notifications/modules.js';
 import { moduleSettings } from '../../../domain/notifications/settings.js';
 import { reportCrash } from '../helpers/crashes';
 import { t } from '../helpers/i18n';
 import { openPath } from '../helpers/links';
 import { cancelAlert, displayAlert, nudge } from '../helpers/system-alerts';
-import { useAlertMemory, useAlertStage, useReminders } from '../repository/alerts';
+import { useAlertMemory, useAlertStage, useReminders, useSavedSettings } from '../repository/alerts';
 import { useConnection } from '../repository/connection';
 import { currentUser } from '../repository/session';
 import { currentSettings } from './notification-settings';
@@ -104,8 +104,8 @@ export const markInboxRead = (body) =>
 const markRead = (ids) => ids.length && markInboxRead({ ids });
 
 /**
- * Alerts the user to `{id, module, kind, link, title, body, muteId?, mentioned?, ringing?}`, once for each id and only
- * as their settings allow: as a banner with the app open, and otherwise through the system.
+ * Alerts the user to `{id, module, kind, link, title, body, muteId?, mentioned?, sentAt?, ringing?}`, once for each id and
+ * only as their settings allow: as a banner with the app open, and otherwise through the system.
  */
 export const showAlerts = async (alerts) => {
   if (!currentUser()) return;
@@ -121,8 +121,15 @@ export const showAlerts = async (alerts) => {
   const now = new Date();
   const { handedOver } = useReminders.getState();
   const isShownBySystem = ({ id }) => handedOver[id] <= now.getTime();
+  // Only the settings that the server has were in force when a message was sent.
+  const saved = useSavedSettings.getState().settings;
+  const isReplay = (alert) => saved && alert.sentAt && wasSilenced(saved, alert, new Date(alert.sentAt));
   const due = unseen.filter(
-    (alert) => !onScreen.includes(alert) && !isShownBySystem(alert) && decideAlert(settings, alert, now).alert,
+    (alert) =>
+      !onScreen.includes(alert) &&
+      !isShownBySystem(alert) &&
+      !isReplay(alert) &&
+      decideAlert(settings, alert, now).alert,
   );
   const collapsed = groupBy(due, 'module').flatMap(([module, group]) => collapse(settings, module, group));
   for (const alert of collapsed) await present(alert).catch(reportCrash);

@@ -29,11 +29,13 @@ async function changeModule(ctx, user, module, changes) {
   if (Object.keys(changes.kinds ?? {}).some((kind) => !kindsOf(ctx, module).includes(kind))) {
     throw badField('kinds', 'unknown_alert_kind');
   }
-  return prefOf(
-    user,
-    await changeSettings(ctx, user, (settings) => withModuleChanges(settings, module, changes)),
-    module,
-  );
+  const settings = await changeSettings(ctx, user, (before) => {
+    const turnsOn =
+      (changes.enabled && !moduleSettings(before, module).enabled) ||
+      Object.entries(changes.kinds ?? {}).some(([kind, isOn]) => isOn && !isKindOn(before, module, kind));
+    return withModuleChanges(before, module, { ...changes, ...(turnsOn && { onSince: ctx.clock.now() }) });
+  });
+  return prefOf(user, settings, module);
 }
 
 function changeGeneral(ctx, user, changes) {

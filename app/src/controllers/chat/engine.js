@@ -42,6 +42,7 @@ const toAlert = (message, userId) => {
     title: chatTitle(chat),
     body: alertText(message),
     muteId: chat.id,
+    sentAt: message.sentAt,
     mentioned: message.mentionIds?.includes(userId),
   };
 };
