@@ -7,6 +7,3 @@ export const useMakeOffer = () => useAction('offers', (offer) => api.post('/offe
 
 /** Takes `accept`, `decline` or `withdraw`. */
 export const useAnswerOffer = (id) => useAction('offers', (step) => api.post(`/offers/${id}/${step}`));
-
-export const useOpenChatAbout = () =>
-  useAction('chat', ({ userId }) => api.post('/conversations', { type: 'direct', memberIds: [userId] }));

@@ -42,8 +42,8 @@ export async function reviseCardOf(ctx, before, after, cardOf) {
   if (JSON.stringify(card) !== JSON.stringify(cardOf(before))) await reviseMessage(ctx, before.cardId, { card });
 }
 
-/** Anyone may share a product. The card keeps only its name, for previews: the price is read when it is shown. */
+/** Anyone may share a product. The card keeps only its id, so the price shown is always today's. */
 export const sharedProducts = {
   schema: s.object({ productId: s.id }),
-  resolve: async (ctx, user, { productId }) => ({ productId, title: (await getProduct(ctx, user, productId)).title }),
+  resolve: async (ctx, user, { productId }) => ({ productId: (await getProduct(ctx, user, productId)).id }),
 };

@@ -1,21 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { chatLink } from '../../../../domain/chat/messages.js';
-import { useOpenChatAbout } from '../../controllers/offers';
-import { linkTo, openPath } from '../../helpers/links';
-import { shareText } from '../../helpers/share';
-import { toastError } from '../../helpers/toast';
+import { useOpenChat } from '../use-open-chat';
 
-/** The ways from a stall or a product into a conversation. */
+/** The ways from a stall or a product into a conversation with its seller. */
 export const useProductTalk = () => {
   const navigation = useNavigation();
-  const open = useOpenChatAbout();
-  const messagePerson = (userId, product) =>
-    open.mutate({ userId, product }, { onSuccess: ({ id }) => openPath(chatLink(id)), onError: toastError });
+  const { openChat, isOpening } = useOpenChat();
   return {
-    busy: open.isPending,
-    messagePerson,
-    messageSeller: ({ stall, product }) => messagePerson(stall.ownerId, product),
+    busy: isOpening,
+    messageSeller: ({ stall, product }) => openChat(stall.ownerId, product && { card: 'product', cardId: product.id }),
     nameAPrice: ({ stall, product }) => navigation.navigate('MakeOffer', { stallId: stall.id, productId: product.id }),
-    shareProduct: (product) => shareText(linkTo(`/products/${product.id}`)),
   };
 };

@@ -5,5 +5,5 @@ export default [
   { name: 'IncomingOrders', path: 'incoming-orders', page: () => import('../../pages/orders/lists/IncomingOrders') },
   { name: 'Order', path: 'orders/:id', page: () => import('../../pages/orders/order/Order') },
   { name: 'Receipt', path: 'orders/:id/receipt', page: () => import('../../pages/orders/order/Receipt') },
-  { name: 'MakeOffer', path: 'stalls/:stallId/offer', page: () => import('../../pages/orders/offer/MakeOffer') },
+  { name: 'MakeOffer', path: 'make-offer', page: () => import('../../pages/orders/offer/MakeOffer') },
 ];

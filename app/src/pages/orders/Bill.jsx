@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemsTotal } from '../../../../domain/orders/totals.js';
-import Amount from '../../components/orders/Amount';
-import Line from '../../components/orders/Line';
+import Amount from './Amount';
+import Line from './Line';
 
 /** Lines, delivery and the total. Children are more amounts, beneath it. */
 const Bill = ({ items, currency, fulfilment, deliveryFeeMinor, children }) => {

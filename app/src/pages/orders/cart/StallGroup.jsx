@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { changesTo } from '../../../../../domain/orders/cart.js';
 import IconButton from '../../../components/IconButton';
 import Notice from '../../../components/Notice';
-import Line from '../../../components/orders/Line';
+import Line from '../Line';
 import Row from '../../../components/Row';
 import Stepper from '../../../components/Stepper';
 import { removeFromCart, setCartLines } from '../../../controllers/cart';

@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { chatLink } from '../../../../../domain/chat/messages.js';
 import { countryPack } from '../../../../../domain/countries.js';
 import { ORDER_LIMITS } from '../../../../../domain/limits/orders.js';
 import { itemsTotal } from '../../../../../domain/orders/totals.js';
@@ -10,13 +10,12 @@ import Chips from '../../../components/Chips';
 import EmptyState from '../../../components/EmptyState';
 import Field from '../../../components/Field';
 import FormField from '../../../components/FormField';
-import Amount from '../../../components/orders/Amount';
+import Amount from '../Amount';
 import Refusal from '../../../components/Refusal';
 import Screen from '../../../components/Screen';
 import { useGoBack } from '../../../components/use-go-back';
 import { useLeaveGuard } from '../../../components/use-leave-guard';
 import { useMakeOffer } from '../../../controllers/offers';
-import { openPath } from '../../../helpers/links';
 import { useMe } from '../../../repository/session';
 import OfferLine from './OfferLine';
 import ProductPicker from './ProductPicker';
@@ -26,6 +25,7 @@ const LIFETIMES = { hour: 1, day: ORDER_LIMITS.offerHours, week: ORDER_LIMITS.ma
 
 const OfferForm = ({ stall, firstLines, buyerId, replacesId }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const side = useMe().id === stall.ownerId ? 'seller' : 'buyer';
   const make = useMakeOffer();
@@ -33,9 +33,9 @@ const OfferForm = ({ stall, firstLines, buyerId, replacesId }) => {
 
   const onSuccess = ({ conversationId }) => {
     allowLeaving();
-    goBack();
     // With a buyer named, it was opened from their chat.
-    if (!buyerId) openPath(chatLink(conversationId));
+    if (buyerId) goBack();
+    else navigation.replace('Conversation', { id: conversationId });
   };
   const { form, items, add, remove } = useOfferForm(stall, firstLines, (offer) =>
     make.mutate({ ...offer, buyerId, replacesId }, { onSuccess }),

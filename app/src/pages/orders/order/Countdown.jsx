@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../../domain/durations.js';
 import { ORDER_LIMITS } from '../../../../../domain/limits/orders.js';
-import { useServerTime } from '../../../components/orders/use-server-time';
+import { useServerTime } from '../use-server-time';
 import Text from '../../../components/Text';
 import { formatDuration } from '../../../helpers/format';
 

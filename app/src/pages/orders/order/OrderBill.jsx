@@ -1,4 +1,4 @@
-import Amount from '../../../components/orders/Amount';
+import Amount from '../Amount';
 import Bill from '../Bill';
 import { paymentFacts } from './receipt-text';
 

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Avatar from '../../../components/Avatar';
 import IconButton from '../../../components/IconButton';
-import { useProductTalk } from '../../../components/orders/use-product-talk';
-import { counterpartOf } from '../../../components/orders/wording';
+import { counterpartOf } from '../wording';
 import Row from '../../../components/Row';
+import { useOpenChat } from '../../../components/use-open-chat';
 import { openPath } from '../../../helpers/links';
 
 /** The other side of the order, with the way to their chat. A moderator sees both. */
 const Parties = ({ order, role }) => {
   const { t } = useTranslation();
-  const { messagePerson } = useProductTalk();
+  const { openChat } = useOpenChat();
   const { stall, buyer } = order;
   const parties = [
     role !== 'seller' && {
@@ -39,7 +39,7 @@ const Parties = ({ order, role }) => {
             icon="chatbubble-outline"
             size={20}
             label={t('orders.message', { name })}
-            onPress={() => messagePerson(userId)}
+            onPress={() => openChat(userId)}
           />
         )}
       </View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
-import StageTag from '../../../components/orders/StageTag';
+import StageTag from '../StageTag';
 import Resource from '../../../components/Resource';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Icon from '../../../components/Icon';
-import { counterpartOf, STAGE_LOOKS, stageKeyOf } from '../../../components/orders/wording';
+import { counterpartOf, STAGE_LOOKS, stageKeyOf } from '../wording';
 import Text from '../../../components/Text';
 import { formatDateTime } from '../../../helpers/format';
 import Countdown from './Countdown';

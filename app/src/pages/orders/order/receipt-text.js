@@ -1,6 +1,6 @@
 import { orderNumber } from '../../../../../domain/orders/steps.js';
 import { lineTotal } from '../../../../../domain/orders/totals.js';
-import { paymentOf, quantityOf } from '../../../components/orders/wording';
+import { paymentOf, quantityOf } from '../wording';
 import { formatMoney, formatTime, plainDate } from '../../../helpers/format';
 import { t } from '../../../helpers/i18n';
 

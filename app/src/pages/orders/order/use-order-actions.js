@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../../../domain/orders/steps.js';
-import { useOrderSteps } from '../../../components/orders/use-order-steps';
+import { useOrderSteps } from '../use-order-steps';
 import { useOrderStep } from '../../../controllers/orders';
 import { formatMoney } from '../../../helpers/format';
 import { toast, toastError } from '../../../helpers/toast';

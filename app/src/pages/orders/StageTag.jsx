@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Tag from '../Tag';
+import Tag from '../../components/Tag';
 import { STAGE_LOOKS, stageKeyOf } from './wording';
 
 const StageTag = ({ order, side }) => {

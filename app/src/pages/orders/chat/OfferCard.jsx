@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { offerStatusAt, offerStepsFor } from '../../../../domain/orders/offers.js';
-import { sideOf } from '../../../../domain/orders/steps.js';
-import { useAnswerOffer } from '../../controllers/offers';
-import { formatDateTime } from '../../helpers/format';
-import { toastError } from '../../helpers/toast';
-import { useMe } from '../../repository/session';
-import Button from '../Button';
-import Tag from '../Tag';
-import Text from '../Text';
+import { offerStatusAt, offerStepsFor } from '../../../../../domain/orders/offers.js';
+import { sideOf } from '../../../../../domain/orders/steps.js';
+import { useAnswerOffer } from '../../../controllers/offers';
+import { formatDateTime } from '../../../helpers/format';
+import { toastError } from '../../../helpers/toast';
+import { useMe } from '../../../repository/session';
+import Button from '../../../components/Button';
+import Tag from '../../../components/Tag';
+import Text from '../../../components/Text';
 import DealCard from './DealCard';
-import { useServerTime } from './use-server-time';
+import { useServerTime } from '../use-server-time';
 
 const TONES = { asked: 'warning', open: 'tint', agreed: 'success', ordered: 'success' };
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { lineTotal } from '../../../../domain/orders/totals.js';
 import { formatMoney } from '../../helpers/format';
-import Picture from '../Picture';
-import Text from '../Text';
+import Picture from '../../components/Picture';
+import Text from '../../components/Text';
 import { quantityOf } from './wording';
 
 const STRUCK = { textDecorationLine: 'line-through' };

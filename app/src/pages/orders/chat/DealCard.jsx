@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Text from '../Text';
-import Touchable from '../Touchable';
-import Amount from './Amount';
-import Line from './Line';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import Amount from '../Amount';
+import Line from '../Line';
 
 /** The frame of an order or an offer in a chat. `facts` go under the total, and children under those. */
 const DealCard = ({ title, tag, deal, facts, onPress, children }) => {
@@ -11,7 +11,7 @@ const DealCard = ({ title, tag, deal, facts, onPress, children }) => {
   const Body = onPress ? Touchable : View;
   const hidden = deal.lineCount - deal.items.length;
   return (
-    <View className="w-[264px] max-w-full gap-2 rounded-card border border-field-border bg-surface p-3">
+    <View className="gap-2 p-3">
       <Body className="gap-2" onPress={onPress}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text bold color="heading">

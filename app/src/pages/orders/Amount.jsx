@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { formatMoney } from '../../helpers/format';
-import Text from '../Text';
+import Text from '../../components/Text';
 
 /** A labelled sum. `text` stands in for the figure, as for free delivery. */
 const Amount = ({ label, minor, currency, text, isTotal }) => (

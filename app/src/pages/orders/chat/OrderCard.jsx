@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { orderNumber, sideOf } from '../../../../domain/orders/steps.js';
-import { useMe } from '../../repository/session';
-import Button from '../Button';
-import Stars from '../Stars';
+import { orderNumber, sideOf } from '../../../../../domain/orders/steps.js';
+import { useMe } from '../../../repository/session';
+import Button from '../../../components/Button';
+import Stars from '../../../components/Stars';
 import DealCard from './DealCard';
-import StageTag from './StageTag';
-import { useOrderSteps } from './use-order-steps';
-import { paymentOf } from './wording';
+import StageTag from '../StageTag';
+import { useOrderSteps } from '../use-order-steps';
+import { paymentOf } from '../wording';
 
 /** An order in its chat. Only the server writes this card, so what it says of payment can be believed. */
 const OrderCard = ({ data: order }) => {

@@ -3,7 +3,7 @@ import { mayTake } from '../../../../domain/orders/steps.js';
 import { useOrderStep } from '../../controllers/orders';
 import { formatMoney } from '../../helpers/format';
 import { toastError } from '../../helpers/toast';
-import { confirm, openMenu } from '../dialogs';
+import { confirm, openMenu } from '../../components/dialogs';
 import { useServerTime } from './use-server-time';
 
 const FORWARD_STEPS = ['accept', 'ready', 'complete', 'recordPayment'];

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { sendMessage } from '../../../controllers/chat/actions';
+import { toast, toastError } from '../../../helpers/toast';
+import ChatPicker from '../../chat/ChatPicker';
+
+const ShareProduct = ({ productId, onClose }) => {
+  const { t } = useTranslation();
+  const message = { kind: 'card', body: '', card: { type: 'product', data: { productId } } };
+  const send = (chatIds) =>
+    Promise.all(chatIds.map((chatId) => sendMessage(chatId, message))).then(
+      () => toast(t('offers.shared')),
+      toastError,
+    );
+  return <ChatPicker title={t('discovery.sendInChat')} action={t('chat.send')} onSend={send} onClose={onClose} />;
+};
+
+export default ShareProduct;
