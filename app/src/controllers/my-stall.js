@@ -29,11 +29,11 @@ const complete = (product, currency) => {
  * A query of `{stall, products, isLive}` with the unsent edits laid over it. `stall` is null for someone who has none,
  * and `isLive` says that the server has it.
  */
-export const useMyStall = () => {
+export const useMyStall = ({ enabled } = {}) => {
   const mayHaveOne = useMe()?.roles.includes('seller');
   const saved = useSavedCatalogue();
   const items = useOutboxItems(isStallItem);
-  const query = useResource(['catalogue', 'market'], '/me/stall', { queryFn: syncCatalogue, persist: false });
+  const query = useResource(['catalogue', 'market'], '/me/stall', { queryFn: syncCatalogue, persist: false, enabled });
 
   const data = useMemo(() => {
     const { stall, products } = withEdits(saved, items);

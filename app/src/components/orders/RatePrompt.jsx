@@ -3,19 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useOrders } from '../../controllers/orders';
 import { formatDate } from '../../helpers/format';
 import Button from '../Button';
-import { lazy } from '../lazy';
 import Notice from '../Notice';
-
-const RateOrderSheet = lazy(
-  () => import('./RateOrderSheet'),
-  () => null,
-);
+import RateOrderSheet from './RateOrderSheet';
 
 /** Shows only while the user has a completed order at this stall that they have not rated. */
-const RatePrompt = ({ stallId, className = 'mx-4 mt-3' }) => {
+const RatePrompt = ({ stallId, className = '' }) => {
   const { t } = useTranslation();
   const [order] = useOrders({ stallId, unrated: true, limit: 1 }).items;
-  const [isRating, setRating] = useState();
+  const [isRating, setRating] = useState(false);
   if (!order) return null;
   return (
     <>
@@ -25,9 +20,7 @@ const RatePrompt = ({ stallId, className = 'mx-4 mt-3' }) => {
         className={`rounded-card py-2 ${className}`}
         end={<Button small title={t('orders.do.rate')} onPress={() => setRating(true)} />}
       />
-      {isRating !== undefined && (
-        <RateOrderSheet key={order.id} order={order} visible={isRating} onClose={() => setRating(false)} />
-      )}
+      <RateOrderSheet key={order.id} order={order} visible={isRating} onClose={() => setRating(false)} />
     </>
   );
 };

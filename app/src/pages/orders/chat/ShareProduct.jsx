@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { sendMessage } from '../../../controllers/chat/actions';
 import { toast, toastError } from '../../../helpers/toast';
-import ChatPicker from '../../chat/ChatPicker';
+import ChooseChats from '../../chat/ChooseChats';
 
 const ShareProduct = ({ productId, onClose }) => {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ const ShareProduct = ({ productId, onClose }) => {
       () => toast(t('offers.shared')),
       toastError,
     );
-  return <ChatPicker title={t('discovery.sendInChat')} action={t('chat.send')} onSend={send} onClose={onClose} />;
+  return <ChooseChats title={t('discovery.sendInChat')} action={t('chat.send')} onChoose={send} onClose={onClose} />;
 };
 
 export default ShareProduct;

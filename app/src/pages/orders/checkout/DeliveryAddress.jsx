@@ -7,14 +7,11 @@ import Button from '../../../components/Button';
 import ChoiceRow from '../../../components/ChoiceRow';
 import FormField from '../../../components/FormField';
 import IconButton from '../../../components/IconButton';
-import { lazy } from '../../../components/lazy';
+import LocationField from '../../../components/map/LocationField';
 import SwitchRow from '../../../components/SwitchRow';
 import { useForgetAddress } from '../../../controllers/checkout';
 import { toastError } from '../../../helpers/toast';
 import { fieldsOfAddress, NEW_ADDRESS } from './use-checkout-form';
-
-// The map is large, and most buyers pick up or use a saved address.
-const LocationField = lazy(() => import('../../../components/map/LocationField'));
 
 const DeliveryAddress = ({ form, stall, addresses }) => {
   const { t } = useTranslation();

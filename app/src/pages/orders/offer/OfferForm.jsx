@@ -27,7 +27,7 @@ const OfferForm = ({ stall, firstLines, buyerId, replacesId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const side = useMe().id === stall.ownerId ? 'seller' : 'buyer';
+  const side = [undefined, useMe().id].includes(buyerId) ? 'buyer' : 'seller';
   const make = useMakeOffer();
   const [isPicking, setPicking] = useState(firstLines.length === 0);
 

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { distanceKm } from '../../../../../domain/geo.js';
 import Button from '../../../components/Button';
-import { lazy } from '../../../components/lazy';
+import MapView from '../../../components/map/MapView';
 import Text from '../../../components/Text';
 import { formatDistance } from '../../../helpers/format';
 import Section from '../Section';
-
-const MapView = lazy(() => import('../../../components/map/MapView'));
 
 /** Where the order changes hands. The map costs data, so it waits to be asked for. */
 const Destination = ({ order: { fulfilment, stall, address, landmark, pin }, role }) => {

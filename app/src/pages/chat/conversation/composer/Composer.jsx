@@ -81,10 +81,10 @@ const Composer = ({ ref, chat, messages, openSheet, onSend }) => {
       items: [
         { icon: 'images-outline', label: t('common.choosePhoto'), onPress: () => addPhotos({ limit: PHOTOS_AT_ONCE }) },
         { icon: 'camera-outline', label: t('common.takePhoto'), onPress: () => addPhotos({ camera: true }) },
-        ...ATTACHMENTS.filter(({ show }) => show?.(chat) ?? true).map(({ icon, label, Sheet }) => ({
+        ...ATTACHMENTS.filter(({ show }) => show?.(chat) ?? true).map(({ icon, label, Sheet, open }) => ({
           icon,
           label: t(label),
-          onPress: () => openSheet(Sheet, { chat, insertText }),
+          onPress: () => (open ? open(chat) : openSheet(Sheet, { chat, insertText })),
         })),
       ],
     });
