@@ -6,10 +6,8 @@ import Themed from './src/components/Themed';
 import { setUpBackground } from './src/controllers/background';
 import { queryClient } from './src/controllers/queries';
 import { startRuntime } from './src/controllers/runtime';
-import { deferSharedChunk } from './src/helpers/shared-chunk';
 import Root from './src/navigation/Root';
 
-deferSharedChunk();
 setUpBackground();
 startRuntime();
 

@@ -3,6 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const PAPER_ICON_FONTS = /MaterialCommunityIcons$|material-design-icons$/;
+const LAZY_IMPORT = path.join(__dirname, 'src/helpers/lazy-import.web.js');
 
 const config = getDefaultConfig(__dirname);
 
@@ -15,6 +16,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   }
   if (name === 'expo-application') {
     return { type: 'sourceFile', filePath: path.join(__dirname, 'src/helpers/native-build.js') };
+  }
+  if (platform === 'web' && name.endsWith('/async-require-module') && context.originModulePath !== LAZY_IMPORT) {
+    return { type: 'sourceFile', filePath: LAZY_IMPORT };
   }
   // A library that domain/ imports comes from the app's node_modules, never the server's, so it is bundled once.
   const sharedCodeWantsLibrary = !name.startsWith('.') && !context.originModulePath.startsWith(__dirname);

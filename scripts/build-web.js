@@ -25,7 +25,7 @@ const exportApp = () => {
   if (status !== 0) process.exit(status ?? 1);
 };
 
-/** See app/src/helpers/shared-chunk.web.js. */
+/** See app/src/helpers/lazy-import.web.js. */
 const deferSharedChunk = async () => {
   const page = path.join(STAGING, 'index.html');
   const script = /<script src="([^"]*__common-[^"]*)"[^>]*><\/script>/;

@@ -1,7 +1,7 @@
 import { splitEmojiText } from '../expressions.js';
 import { characterCount, unicodePattern } from '../text.js';
 
-const LINK = String.raw`(?:https?://|www\.)[^\s<>]*[^\s<>.,;:!?'"”»)\]*]`;
+const LINK = String.raw`\b(?:https?://|www\.)[^\s<>]*[^\s<>.,;:!?'"”»)\]*]`;
 const BOLD = String.raw`(?<![\w*])\*[^\s*](?:[^*\n]{0,200}[^\s*])?\*(?![\w*])`;
 const NOT_EMOJI = unicodePattern(String.raw`[^\p{Extended_Pictographic}\p{Emoji_Component}\s]|[#*0-9]`);
 const MOST_SHOWN_LARGE = 3;

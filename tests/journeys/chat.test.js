@@ -116,7 +116,8 @@ test('a message is answered, reacted to, edited, forwarded, reported and deleted
   await bubble(b, '80 bob')
     .getByRole('button', { name: /You.*Habari/ })
     .waitFor();
-  await actOn(b, '80 bob', '🙏');
+  await actOn(b, '80 bob', 'More reactions');
+  await b.tap(/^matatu/i);
   await a.tap('1 reaction');
   await a.page.getByRole('dialog').getByText('Brian Otieno').waitFor();
   await a.tap('Close');
@@ -133,7 +134,7 @@ test('a message is answered, reacted to, edited, forwarded, reported and deleted
   await a.tap('Forward');
   await a.sees('Forwarded to 1 chat');
 
-  await b.text(/90 bob/).click();
+  await b.text('90 bob').click();
   await b.shot('message-menu');
   await b.tap('Report');
   await b.page.getByRole('radio', { name: 'Spam or a scam' }).click();
@@ -232,7 +233,7 @@ test('a long chat opens at its unread messages, and a quote and a search both le
   await fill(0, 150);
   const { seq } = await say(brian, chat, 'That is all for now');
   await amina.post(`/conversations/${chat.id}/read`, { seq });
-  await fill(150, 35);
+  await fill(150, 70);
   await say(brian, chat, 'Pay to this one', { replyToId: old.id });
 
   const a = await open(amina, path);
@@ -244,6 +245,17 @@ test('a long chat opens at its unread messages, and a quote and a search both le
     }, words);
   await isInView('That is all for now');
   await a.shot('unread');
+  await a.tap('Go to the latest message');
+  await isInView('Brian OtienoThe till number');
+  await a.page.mouse.wheel(0, -600);
+  await a.button('Go to the latest message').waitFor();
+  const { y } = await bubble(a, 'Crate 200').boundingBox();
+  await say(brian, chat, 'One more thing');
+  await a.button('Go to the latest message').getByText('1').waitFor();
+  assert.ok(
+    Math.abs((await bubble(a, 'Crate 200').boundingBox()).y - y) < 2,
+    'A new message moved what was being read',
+  );
   await a.tap('Go to the latest message');
   await a.tap(/The till number/);
   await isInView('The till number');
@@ -281,7 +293,8 @@ test('a blocked person cannot write, and their message fails with a reason until
 });
 
 test('a group is made, renamed and run by its admins, with a mention and an invite link', async () => {
-  const { amina, brian } = await twoFriends();
+  const { amina, brian, chat } = await twoFriends();
+  await amina.post(`/conversations/${chat.id}/read`, { seq: 1 });
   const chebet = await server.signIn({ name: 'Faith Chebet' });
   const [a, b] = await Promise.all([open(amina, '/chats/new'), open(brian)]);
   await a.tap('New group');

@@ -13,6 +13,7 @@ const DialogHost = () => {
   if (!dialog) return null;
   const dismiss = () => answerDialog();
 
+  if (dialog.Component) return <dialog.Component onAnswer={answerDialog} />;
   if (dialog.items) {
     return (
       <Sheet flush title={dialog.title} onClose={dismiss}>

@@ -1,12 +1,15 @@
 import { t } from '../helpers/i18n';
+import { pickPhotos, shrinkPhoto } from '../helpers/photos';
 import { toastError } from '../helpers/toast';
 import { openMenu } from './dialogs';
+import { takePhoto } from './take-photo';
 
 /** Shrunk photos from the gallery, or from the `camera`. A failure is shown, and gives none. */
-export const getPhotos = async (options) => {
+export const getPhotos = async ({ camera, limit } = {}) => {
   try {
-    const { pickPhotos } = await import('../helpers/photos');
-    return await pickPhotos(options);
+    if (!camera) return await pickPhotos(limit);
+    const uri = await takePhoto();
+    return uri ? [await shrinkPhoto(uri)] : [];
   } catch (error) {
     toastError(error);
     return [];

@@ -16,6 +16,9 @@ export const answerDialog = (answer) => {
   requestAnimationFrame(() => dialog?.resolve(answer));
 };
 
+/** Shows a component of its own making, and resolves to what it gives its `onAnswer`. */
+export const openDialog = (Component) => ask({ Component });
+
 /** `{title, message?, action, destructive?}` → whether the user agreed. */
 export const confirm = async (question) => Boolean(await ask(question));
 

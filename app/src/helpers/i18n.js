@@ -6,8 +6,8 @@ import { applyWriting } from './writing';
 
 /** One download per language, with its dates. */
 const CATALOGUES = {
-  en: () => import('./catalogues/en'),
-  fr: () => import('./catalogues/fr'),
+  en: () => import('./catalogues/en-words'),
+  fr: () => import('./catalogues/fr-words'),
 };
 
 i18next.use(initReactI18next).init({

@@ -1,4 +1,4 @@
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { ApiError } from './api-error';
 import { openPhoto } from './photo-encoder';
 
@@ -32,10 +32,8 @@ export const shrinkPhoto = async (uri) => {
   }
 };
 
-export const pickPhotos = async ({ camera, limit = 1 } = {}) => {
-  if (camera && !(await requestCameraPermissionsAsync()).granted) throw new ApiError({ code: 'camera_refused' });
-  const launch = camera ? launchCameraAsync : launchImageLibraryAsync;
-  const { assets } = await launch({
+export const pickPhotos = async (limit = 1) => {
+  const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,

@@ -27,27 +27,31 @@ const Panel = ({ emojiLists, country, height = PANEL_HEIGHT, onEmoji, onBackspac
         <EmojiSearch sections={emoji} onEmoji={onEmoji} onClose={() => setSearching(false)} />
       ) : (
         <>
-          <View className="flex-row">
-            <View className="flex-1">
-              <TextTabs
-                tabs={TABS.map((value) => ({ value, label: t(`picker.tabs.${value}`) }))}
-                value={tab}
-                onChange={setTab}
-              />
+          {onSend && (
+            <View className="flex-row">
+              <View className="flex-1">
+                <TextTabs
+                  tabs={TABS.map((value) => ({ value, label: t(`picker.tabs.${value}`) }))}
+                  value={tab}
+                  onChange={setTab}
+                />
+              </View>
+              <Touchable disabled className="items-center justify-center border-b border-hairline px-3">
+                <Text color="heading">{t('picker.tabs.filters')}</Text>
+                <Text variant="meta" color="heading">
+                  {t('picker.comingSoon')}
+                </Text>
+              </Touchable>
             </View>
-            <Touchable disabled className="items-center justify-center border-b border-hairline px-3">
-              <Text color="heading">{t('picker.tabs.filters')}</Text>
-              <Text variant="meta" color="heading">
-                {t('picker.comingSoon')}
-              </Text>
-            </Touchable>
-          </View>
+          )}
           {tab === 'emoji' && (
             <>
               <View className="flex-row items-center">
                 <IconButton icon="search" size={20} label={t('picker.search')} onPress={() => setSearching(true)} />
                 <ToneStrip />
-                <IconButton icon="backspace-outline" label={t('picker.backspace')} onPress={onBackspace} />
+                {onBackspace && (
+                  <IconButton icon="backspace-outline" label={t('picker.backspace')} onPress={onBackspace} />
+                )}
               </View>
               <EmojiGrid sections={emoji} onEmoji={onEmoji} />
             </>

@@ -8,8 +8,10 @@ import IconButton from '../../../components/IconButton';
 import Spinner from '../../../components/Spinner';
 import { chatTitle } from '../../../controllers/chat/wording';
 import { useOnline } from '../../../repository/connection';
+import { isOwnMessage } from './author';
 import Divider from './Divider';
 import MessageRow from './MessageRow';
+import { useOpeningSeq } from './use-opening-seq';
 import { useTimeline } from './use-timeline';
 
 const idOf = (message) => message.id;
@@ -19,8 +21,11 @@ const PADDING = { paddingVertical: 8 };
 const Timeline = ({ ref, chat, log, actions, onAtLatest }) => {
   const { t } = useTranslation();
   const online = useOnline();
-  const { rows, highlightedId, hasNewer, atLatest, listKey, listProps, jumpTo, showNewer, showLatest } =
-    useTimeline(log);
+  const openAt = useOpeningSeq(chat);
+  const { rows, highlightedSeq, hasNewer, atLatest, listKey, listProps, jumpTo, showNewer, showLatest } = useTimeline(
+    log,
+    openAt,
+  );
   useImperativeHandle(ref, () => ({ jumpTo, showLatest }));
   useEffect(() => onAtLatest(atLatest), [atLatest, onAtLatest]);
 
@@ -34,6 +39,8 @@ const Timeline = ({ ref, chat, log, actions, onAtLatest }) => {
     );
   }
 
+  // Answering says that they have been read.
+  const unreadId = isOwnMessage(log.messages[0]) ? null : log.firstUnreadId;
   const older = online ? (
     <Spinner className="p-4" animating={log.isLoadingOlder} />
   ) : (
@@ -63,8 +70,8 @@ const Timeline = ({ ref, chat, log, actions, onAtLatest }) => {
             message={item}
             earlier={rows[index + 1]}
             peerName={chat.peer ? chatTitle(chat) : null}
-            isFirstUnread={item.id === log.firstUnreadId}
-            isHighlighted={item.id === highlightedId}
+            isFirstUnread={item.id === unreadId}
+            isHighlighted={item.seq === highlightedSeq}
             actions={actions}
           />
         )}

@@ -1,20 +1,24 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { toastError } from '../../../helpers/toast';
 
-const NEWER_ROWS = 20;
+/** Where a row comes to rest. The list is inverted, so 1 is the top. */
+export const [MIDDLE, TOP] = [0.5, 0.9];
+
+const NEWER_ROWS = 40;
 const AWAY_OFFSET = 240;
 const HIGHLIGHT_MS = 1600;
 const SETTLE_MS = 60;
 
 /**
- * Where an inverted list of messages stands. Rows differ in height, so a list can scroll only to those it has drawn.
+ * Where an inverted list of messages stands, starting at `openAt`. Rows differ in height, so a list can scroll only to those it has drawn.
  * To reach an old message it is therefore cut short, at `newestId`, a few rows below that message.
  */
-export const useTimeline = ({ messages, firstUnreadId, loadBackTo }) => {
+export const useTimeline = ({ messages, isLoading, loadBackTo }, openAt) => {
   const list = useRef();
+  const lastTarget = useRef();
   const [newestId, setNewestId] = useState(null);
   const [target, setTarget] = useState(null);
-  const [highlightedId, setHighlightedId] = useState(null);
+  const [highlightedSeq, setHighlightedSeq] = useState(null);
   const [scrolledAway, setScrolledAway] = useState(false);
 
   const cut = newestId
@@ -24,32 +28,44 @@ export const useTimeline = ({ messages, firstUnreadId, loadBackTo }) => {
       )
     : 0;
   const rows = useMemo(() => (cut ? messages.slice(cut) : messages), [messages, cut]);
-  const targetIndex = target ? messages.findIndex(({ id }) => id === target.id) : -1;
+  const targetIndex = target ? messages.findIndex(({ seq }) => seq === target.seq) : -1;
   const wantedNewestId = targetIndex > NEWER_ROWS ? messages[targetIndex - NEWER_ROWS].id : null;
 
+  const goTo = useCallback(
+    (wanted) => {
+      setTarget(wanted);
+      loadBackTo(wanted.seq).catch((error) => {
+        setTarget(null);
+        if (wanted.highlight) toastError(error);
+      });
+    },
+    [loadBackTo],
+  );
+
   useEffect(() => {
-    if (firstUnreadId) setTarget({ id: firstUnreadId, viewPosition: 0.9 });
-  }, [firstUnreadId]);
+    if (openAt && !isLoading) goTo(openAt);
+  }, [openAt, isLoading, goTo]);
 
   useEffect(() => {
     if (targetIndex < 0) return undefined;
     if (newestId !== wantedNewestId) return setNewestId(wantedNewestId);
     const timer = setTimeout(() => {
+      lastTarget.current = target;
       setTarget(null);
-      if (target.highlight) setHighlightedId(target.id);
+      if (target.highlight) setHighlightedSeq(target.seq);
       list.current?.scrollToIndex({ index: targetIndex - cut, viewPosition: target.viewPosition, animated: false });
     }, SETTLE_MS);
     return () => clearTimeout(timer);
   }, [target, targetIndex, cut, newestId, wantedNewestId]);
 
   useEffect(() => {
-    const timer = highlightedId && setTimeout(() => setHighlightedId(null), HIGHLIGHT_MS);
+    const timer = highlightedSeq && setTimeout(() => setHighlightedSeq(null), HIGHLIGHT_MS);
     return () => clearTimeout(timer);
-  }, [highlightedId]);
+  }, [highlightedSeq]);
 
   return {
     rows,
-    highlightedId,
+    highlightedSeq,
     hasNewer: cut > 0,
     atLatest: cut === 0 && !scrolledAway,
     listKey: newestId,
@@ -60,14 +76,11 @@ export const useTimeline = ({ messages, firstUnreadId, loadBackTo }) => {
       // The row is not measured yet, and will be in a moment.
       onScrollToIndexFailed: ({ index, averageItemLength }) => {
         list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
-        setTarget({ id: rows[index].id, viewPosition: 0.5 });
+        setTarget(lastTarget.current);
       },
     },
-    jumpTo: async ({ id, seq }) => {
-      setTarget({ id, viewPosition: 0.5, highlight: true });
-      if (seq) await loadBackTo(seq).catch(toastError);
-    },
-    showNewer: () => setTarget({ id: rows[0].id, viewPosition: 0.9 }),
+    jumpTo: ({ seq }) => seq && goTo({ seq, viewPosition: MIDDLE, highlight: true }),
+    showNewer: () => setTarget({ seq: rows[0].seq, viewPosition: TOP }),
     showLatest: () => {
       setTarget(null);
       setNewestId(null);

@@ -18,6 +18,7 @@ import { authorOf } from '../author';
 import Excerpt from '../Excerpt';
 import { ATTACHMENTS, OPENING_CARDS } from '../extensions';
 import Attached from './Attached';
+import EmojiPreview from './EmojiPreview';
 import Mentions from './Mentions';
 import PhotoPreview from './PhotoPreview';
 import Recorder from './Recorder';
@@ -117,6 +118,7 @@ const Composer = ({ ref, chat, messages, openSheet, onSend }) => {
           />
         </Attached>
       )}
+      <EmojiPreview text={text} />
       {excess > 0 && (
         <Text role="alert" color="error" className="px-4 pt-2">
           {t('chat.tooLong', { count: excess })}

@@ -11,6 +11,8 @@ import { useChatMedia } from './use-chat-media';
 
 const WIDTH = 248;
 const [LOWEST, TALLEST] = [120, 300];
+// A blur fades at its edges.
+const PAST_THE_EDGES = { position: 'absolute', inset: -24 };
 const PILL = 'min-h-11 flex-row items-center gap-2 rounded-full bg-black/60 px-4';
 
 const PhotoContent = ({ message, actions }) => {
@@ -28,7 +30,7 @@ const PhotoContent = ({ message, actions }) => {
       className="items-center justify-center overflow-hidden rounded-card bg-field-border"
       style={{ width: WIDTH, height: Math.min(TALLEST, Math.max(LOWEST, (WIDTH * height) / width)) }}
     >
-      {Boolean(placeholder) && <Image source={placeholder} blurRadius={8} alt="" style={StyleSheet.absoluteFill} />}
+      {Boolean(placeholder) && <Image source={placeholder} blurRadius={8} alt="" style={PAST_THE_EDGES} />}
       {Boolean(uri) && <Image source={uri} cachePolicy="memory" alt="" style={StyleSheet.absoluteFill} />}
       {(isLoading || isUploading) && (
         <View className={PILL}>
