@@ -17,7 +17,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (name === 'expo-application') {
     return { type: 'sourceFile', filePath: path.join(__dirname, 'src/helpers/native-build.js') };
   }
-  if (platform === 'web' && name.endsWith('/async-require-module') && context.originModulePath !== LAZY_IMPORT) {
+  if (platform === 'web' && name.endsWith('/async-require-module')) {
     return { type: 'sourceFile', filePath: LAZY_IMPORT };
   }
   // A library that domain/ imports comes from the app's node_modules, never the server's, so it is bundled once.

@@ -22,6 +22,8 @@ const SMALL_PHONE = {
 export async function startJourneys(options) {
   const [server, browser] = await Promise.all([startTestServer(options), launchBrowser()]);
   const faults = [];
+  // Printed at once, since a test that then times out would report only the wait.
+  const noteFault = (fault) => faults.push(fault) && console.error(fault);
 
   afterEach(async () => {
     await Promise.all(browser.contexts().map((context) => context.close()));
@@ -41,9 +43,10 @@ export async function startJourneys(options) {
     const context = await browser.newContext({ ...SMALL_PHONE, storageState, ...settings });
     if (script) await context.addInitScript(script);
     context.setDefaultTimeout(WAIT_MS);
-    context.on('weberror', (fault) => faults.push(fault.error().stack));
+    context.on('weberror', (fault) => noteFault(fault.error().stack));
     context.on('request', (request) => {
-      if (request.url().startsWith('http') && !request.url().startsWith(server.url)) faults.push(request.url());
+      if (request.url().startsWith('http') && !request.url().startsWith(server.url))
+        noteFault(`Contacted ${request.url()}`);
     });
     const phone = holdPhone(await context.newPage(), server.url);
     await phone.go(path);
