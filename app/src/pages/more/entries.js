@@ -10,4 +10,5 @@ export const TILES = [
 export const ROWS = [
   { icon: 'receipt-outline', label: 'orders.mine', route: 'Orders' },
   { icon: 'notifications-outline', label: 'notifications.title', route: 'NotificationSettings' },
+  { icon: 'ban-outline', label: 'chat.blockedPeople', route: 'BlockedPeople' },
 ];
