@@ -25,6 +25,10 @@ async function openStall(country, { titles = [], stars, ...fields } = {}) {
 }
 const listed = async (user, path) => (await user.get(path)).items.map(({ name, title }) => name ?? title);
 const found = (user, q) => listed(user, `/products?${new URLSearchParams({ q })}`);
+async function allPages(user, path, cursor) {
+  const { items, next } = await user.get(cursor ? `${path}&cursor=${cursor}` : path);
+  return next ? [...items, ...(await allPages(user, path, next))] : items;
+}
 
 test('stalls come by rating, then count, then distance, and page without gaps', async () => {
   await openStall('TZ', { name: 'New', lng: 30.001 });
@@ -34,12 +38,7 @@ test('stalls come by rating, then count, then distance, and page without gaps', 
   await openStall('TZ', { name: 'Best', stars: [5, 1], lng: 33, titles: ['Kale'] });
   const buyer = await server.signIn({ country: 'TZ' });
 
-  const pages = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await buyer.get(`/stalls?lat=0&lng=30&limit=2${cursor && `&cursor=${cursor}`}`);
-    pages.push(...page.items);
-    cursor = page.next;
-  }
+  const pages = await allPages(buyer, '/stalls?lat=0&lng=30&limit=2');
   assert.deepEqual(
     pages.map(({ name }) => name),
     ['Best', 'Busy', 'Near', 'Far', 'New'],
@@ -78,6 +77,28 @@ test('search forgives accents, typos and plurals, and knows other names', async 
   await seller.patch(`/products/${products[3].id}`, { isArchived: true });
   assert.deepEqual(await found(seller, 'sandlas'), ['Leather sandals']);
   for (const query of ['dress', 'tomatoes', 'rice']) assert.deepEqual(await found(seller, query), [], query);
+});
+
+test('a common word pages in the same order as a rare one, and is not found in another country', async () => {
+  const expected = [];
+  for (const [name, lng] of [
+    ['Near', 30.1],
+    ['Far', 31],
+  ]) {
+    const { seller, stall } = await openStall('RW', { name, lng });
+    const rows = Array.from({ length: 160 }, (_, index) => ({ title: `Basket ${name} ${index}`, priceMinor: 500 }));
+    await seller.post(`/stalls/${stall.id}/price-list`, { rows });
+    expected.push(...rows.map(({ title }) => title));
+  }
+  const buyer = await server.signIn({ country: 'RW' });
+  for (const sort of ['rating', 'distance']) {
+    const items = await allPages(buyer, `/products?q=basket&lat=0&lng=30&sort=${sort}&limit=50`);
+    assert.deepEqual(
+      items.map(({ title }) => title),
+      expected,
+    );
+  }
+  assert.deepEqual(await listed(buyer, '/products?q=basket&country=BI'), []);
 });
 
 test('the sample search cases hold through the database', async () => {

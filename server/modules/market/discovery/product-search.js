@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { presentProduct } from '../present.js';
+import { findMatching, matchesRow } from './matching.js';
 import { toSearchQuery } from './query.js';
-import { inStallOrder, isOnSale, pageByOffset, presentNear, stallsIn } from './scope.js';
+import { isOnSale, pageByOffset, pageOfIds, presentNear, stallsIn } from './scope.js';
 
 export const productsIn = (ctx, scope) =>
   stallsIn(ctx, scope).innerJoin('products', 'products.stallId', 'stalls.id').select('products.id').where(isOnSale);
@@ -25,11 +26,24 @@ export async function withStalls(ctx, page, pin) {
 }
 
 /** What is on sale, in the order of its stalls. */
-export async function searchProducts(ctx, { q, stallId, ...scope }) {
-  const search = q?.trim() ? await toSearchQuery(ctx, scope.country, q) : undefined;
-  const matching = productsIn(ctx, scope)
-    .$if(search !== undefined, (query) => query.where(sql`products.search @@ ${search}::tsquery`))
-    .$if(Boolean(stallId), (query) => query.where('stalls.id', '=', stallId));
-  const ordered = inStallOrder(matching, scope).orderBy('products.position');
-  return pageByOffset(scope, ({ offset, limit }) => withStalls(ctx, ordered.offset(offset).limit(limit), scope.pin));
+export function searchProducts(ctx, { q, stallId, ...scope }) {
+  const rows = productsIn(ctx, scope).$if(Boolean(stallId), (query) => query.where('stalls.id', '=', stallId));
+  const load = (page) => withStalls(ctx, page, scope.pin);
+
+  return pageByOffset(scope, async (range) => {
+    const window = { ...range, within: sql`products.position` };
+    if (!q?.trim()) return load(pageOfIds(rows, scope, window));
+    const search = await toSearchQuery(ctx, scope.country, q);
+    if (!search) return [];
+    if (stallId) return load(pageOfIds(rows.where(matchesRow('products', search)), scope, window));
+
+    const stalls = stallsIn(ctx, scope).select('stalls.id');
+    const ofStall = ctx.db
+      .selectFrom('products')
+      .select('id')
+      .whereRef('stallId', '=', 'walked.id')
+      .where(isOnSale)
+      .orderBy('position');
+    return findMatching(ctx, { table: 'products', search, stalls, rows, ofStall, load }, scope, window);
+  });
 }

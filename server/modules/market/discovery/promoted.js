@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { MINUTE } from '../../../../domain/durations.js';
 import { DISCOVERY_LIMITS } from '../../../../domain/limits/discovery.js';
 import { productsIn, withStalls } from './product-search.js';
-import { inStallOrder } from './scope.js';
+import { pageOfIds } from './scope.js';
 
 const { promotedPool, promotedSlots, promotedTurnMinutes } = DISCOVERY_LIMITS;
 
@@ -14,7 +14,7 @@ export async function listPromoted(ctx, { country, pin }) {
   if (!pin) {
     return withStalls(ctx, running.orderBy(sql`uuid_hash_extended(products.id, ${turn})`).limit(promotedSlots));
   }
-  const pool = await withStalls(ctx, inStallOrder(running, { pin, sort: 'distance' }).limit(promotedPool), pin);
+  const pool = await withStalls(ctx, pageOfIds(running, { pin, sort: 'distance' }, { limit: promotedPool }), pin);
   const first = (turn * (pool.length > promotedSlots ? promotedSlots : 1)) % pool.length;
   return [...pool.slice(first), ...pool.slice(0, first)].slice(0, promotedSlots);
 }

@@ -32,14 +32,31 @@ function distanceTo(pin) {
   return sql`stalls.spot <-> ${`(${point.map((value) => value / Math.hypot(...point))})`}::cube`;
 }
 
-/** By rating, then count, then distance; or nearest first. */
-export const inStallOrder = (query, { pin, sort }) =>
-  query
-    .$if(sort === 'rating', (rated) =>
-      rated.orderBy('stalls.ratingTenths', 'desc').orderBy('stalls.ratingCount', 'desc'),
-    )
-    .$if(Boolean(pin), (placed) => placed.orderBy(distanceTo(pin)))
-    .orderBy('stalls.id');
+/**
+ * The ids of one page of `query`: by rating, then count, then distance; or nearest first. `within` orders the rows of
+ * one stall. Only ids are sorted, since thousands of unrated stalls may tie.
+ */
+export function pageOfIds(query, { pin, sort }, { offset = 0, limit, within = sql`stalls.id` }) {
+  if (sort === 'rating') {
+    const order = [
+      sql`stalls.rating_tenths DESC, stalls.rating_count DESC`,
+      pin && distanceTo(pin),
+      sql`stalls.id`,
+      within,
+    ];
+    return query
+      .orderBy(sql.join(order.filter(Boolean)))
+      .offset(offset)
+      .limit(limit);
+  }
+  // Before version 17, PostgreSQL walks the index of pins only when nothing else is in the order, so ties are settled outside.
+  const placed = query
+    .select([distanceTo(pin).as('distance'), 'stalls.id as stall', within.as('place')])
+    .orderBy('distance')
+    .fetch(offset + limit, 'with ties');
+  return sql`SELECT id FROM ${placed} nearest
+    ORDER BY distance, stall, place OFFSET ${offset} LIMIT ${limit}`;
+}
 
 export const presentNear = (row, pin) => ({ ...presentStall(row), ...(pin && { distanceKm: distanceKm(pin, row) }) });
 

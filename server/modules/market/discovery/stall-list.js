@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { findMatching } from './matching.js';
 import { toSearchQuery } from './query.js';
-import { inStallOrder, isOnSale, pageByOffset, presentNear, stallsIn } from './scope.js';
+import { isOnSale, pageByOffset, pageOfIds, presentNear, stallsIn } from './scope.js';
 
 const GOODS_SHOWN = 3;
 
@@ -11,24 +12,30 @@ const firstGoods = sql`(
   ) goods
 )`;
 
-export async function listStalls(ctx, user, { q, following, ...scope }) {
-  const search = q?.trim() ? await toSearchQuery(ctx, scope.country, q) : undefined;
-  const followed = ctx.db.selectFrom('stallFollows').select('stallId').where('userId', '=', user.id);
-  const matching = stallsIn(ctx, scope)
-    .select('stalls.id')
-    .$if(search !== undefined, (query) => query.where(sql`stalls.search @@ ${search}::tsquery`))
-    .$if(Boolean(following), (query) => query.where('stalls.id', 'in', followed));
+async function loadStalls(ctx, page, pin) {
+  const rows = await ctx.db
+    .selectFrom(sql`unnest(ARRAY(${page})) WITH ORDINALITY`.as(sql`page (id, place)`))
+    .innerJoin('stalls', 'stalls.id', 'page.id')
+    .selectAll('stalls')
+    .select(firstGoods.as('goods'))
+    .orderBy('page.place')
+    .execute();
+  return rows.map((row) => presentNear(row, pin));
+}
 
-  return pageByOffset(scope, async ({ offset, limit }) => {
-    // Only ids go through the sort, which may hold thousands of unrated stalls.
-    const page = inStallOrder(matching, scope).offset(offset).limit(limit);
-    const rows = await ctx.db
-      .selectFrom(sql`unnest(ARRAY(${page})) WITH ORDINALITY`.as(sql`page (id, place)`))
-      .innerJoin('stalls', 'stalls.id', 'page.id')
-      .selectAll('stalls')
-      .select(firstGoods.as('goods'))
-      .orderBy('page.place')
-      .execute();
-    return rows.map((row) => presentNear(row, scope.pin));
+export function listStalls(ctx, user, { q, following, ...scope }) {
+  const followed = ctx.db.selectFrom('stallFollows').select('stallId').where('userId', '=', user.id);
+  const stalls = stallsIn(ctx, scope)
+    .select('stalls.id')
+    .$if(Boolean(following), (query) => query.where('stalls.id', 'in', followed));
+  const load = (page) => loadStalls(ctx, page, scope.pin);
+
+  return pageByOffset(scope, async (window) => {
+    if (!q?.trim()) return load(pageOfIds(stalls, scope, window));
+    const search = await toSearchQuery(ctx, scope.country, q);
+    const ofStall = ctx.db.selectFrom('stalls').select('id').whereRef('stalls.id', '=', 'walked.id');
+    return search
+      ? findMatching(ctx, { table: 'stalls', search, stalls, rows: stalls, ofStall, load }, scope, window)
+      : [];
   });
 }
