@@ -1,19 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import Chips from '../../components/Chips';
-import { lazy } from '../../components/lazy';
+import PinPicker from '../../components/map/PinPicker';
 import { usePinFinder } from '../../components/map/use-pin-finder';
-import Sheet from '../../components/Sheet';
 import { useMarketScope } from '../../controllers/discovery';
 import { rememberPosition } from '../../controllers/position';
-
-const PinPicker = lazy(
-  () => import('../../components/map/PinPicker'),
-  (waiting, { onClose }) => (
-    <Sheet tall onClose={onClose}>
-      {waiting}
-    </Sheet>
-  ),
-);
 
 const ICONS = { nearMe: 'navigate-outline', openNow: 'time-outline', following: 'heart-outline' };
 

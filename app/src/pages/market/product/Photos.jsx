@@ -1,15 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { lazy } from '../../../components/lazy';
+import PhotoViewer from '../../../components/PhotoViewer';
 import Picture from '../../../components/Picture';
 import ProductPicture from '../../../components/product/ProductPicture';
 import Touchable from '../../../components/Touchable';
-
-const PhotoViewer = lazy(
-  () => import('../../../components/PhotoViewer'),
-  () => null,
-);
 
 /** The page shows the small copies that the lists have already fetched. A tap fetches the full photo. */
 const Photos = ({ product: { photoUrls, pictureUrl, title, isArtwork } }) => {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { lazy } from '../../../components/lazy';
 import PagedList from '../../../components/PagedList';
 import ProductRow from '../../../components/product/ProductRow';
 import Reviews from '../../../components/ratings/Reviews';
@@ -9,18 +8,14 @@ import SectionTitle from '../../../components/SectionTitle';
 import Text from '../../../components/Text';
 import TextTabs from '../../../components/TextTabs';
 import { useStallProducts } from '../../../controllers/discovery';
-import { useMe } from '../../../repository/session';
 import Artwork from './Artwork';
+import Directions from './Directions';
 import LinkedStall from './LinkedStall';
 import StallHead from './StallHead';
 import StallTerms from './StallTerms';
 
-// The map is downloaded only for those who ask where the stall is.
-const Directions = lazy(() => import('./Directions'));
-
 const StallBody = ({ stall }) => {
   const { t } = useTranslation();
-  const me = useMe();
   const isArtist = stall.category === 'artist';
   const products = useStallProducts(stall.id);
   const [tab, setTab] = useState('goods');
@@ -42,7 +37,7 @@ const StallBody = ({ stall }) => {
     ),
     reviews: () => (
       <View className="p-4">
-        <Reviews targetType="stall" targetId={stall.id} canReply={me.id === stall.ownerId} />
+        <Reviews targetType="stall" targetId={stall.id} />
       </View>
     ),
     about: () => (
