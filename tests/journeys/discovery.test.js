@@ -10,7 +10,7 @@ const AT_MUTHURWA = { permissions: ['geolocation'], geolocation: { latitude: -1.
 const stallRow = (phone, name) => phone.button(new RegExp(`^${name}`));
 const waitForFirstStall = (phone, name) =>
   phone.page
-    .getByRole('button', { name: /(Open|Closed) · (?!.*Promoted)/ })
+    .getByRole('button', { name: /(Open|Closed) · / })
     .filter({ visible: true })
     .first()
     .filter({ hasText: name })
@@ -123,4 +123,48 @@ test('offline, Market shows what it had under a banner', async () => {
   await stallRow(phone, 'Mutua Cereals').click();
   await phone.sees('Message seller');
   await phone.sees(/This needs a connection/);
+});
+
+test('an artist’s stall is a gallery, whose works open whole and can be reported', async () => {
+  const phone = await open(await server.signIn(), '/market');
+  await stallRow(phone, 'Zawadi').click();
+  await phone.tab('Gallery');
+  await phone.button(/^Market day/).waitFor();
+  await phone.shot('gallery');
+  await phone.tap(/^Market day/);
+  await phone.tap('Photo 1 of 1');
+  await phone.tap('Close');
+  await phone.shot('artwork');
+  await phone.tap('More options');
+  await phone.tap('Report this product');
+  await phone.page.getByRole('radio').first().waitFor();
+});
+
+test('a seller searches inside her own stall, and cannot buy from it', async () => {
+  const seller = await server.signIn({ country: 'SN', language: 'fr' });
+  const stall = await seller.post('/stalls', {
+    name: 'Boutique de la Grande Mosquée de Médina',
+    category: 'grocer',
+    lat: 14.68,
+    lng: -17.45,
+  });
+  const rows = ['Œufs frais du poulailler de Keur Massar, gros calibre', 'Riz brisé'].map((title) => ({
+    title,
+    priceMinor: 12500,
+    unit: 'plateau',
+  }));
+  await seller.post(`/stalls/${stall.id}/price-list`, { rows });
+
+  const phone = await open(seller, `/stalls/${stall.id}`, { locale: 'fr-SN' });
+  await phone.sees('Riz brisé');
+  await phone.shot('own-stall');
+  await phone.tap('Chercher dans cet étal');
+  await phone.fill('Chercher dans cet étal', 'oeuf');
+  await phone.seesNo('Riz brisé');
+  await phone.tap(/^Œufs frais/);
+  await phone.button('Gérer mon étal').waitFor();
+  assert.equal(await phone.button(/^Ajouter/).count(), 0);
+  await phone.go('/market');
+  await phone.sees(/^Mis en avant/);
+  await phone.shot('market-french');
 });

@@ -41,6 +41,7 @@ const PinPicker = ({ value, country, problem, onPick, onClose }) => {
   const goToPlace = (place) => {
     Keyboard.dismiss();
     setSearch('');
+    setNotice(null);
     map.current.moveTo(place, PLACE_ZOOM);
   };
   const goToPhone = async () => {

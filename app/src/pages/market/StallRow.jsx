@@ -17,6 +17,7 @@ const StallRow = ({ stall, onUse }) => {
   const pin = useKnownPosition();
   const { goods = [] } = stall;
   const picture = stall.photoUrl ?? goods.find(({ pictureUrl }) => pictureUrl)?.pictureUrl;
+  const note = goods.map(({ title }) => title).join(', ') || stall.landmark;
   const isOpen = isOpenNow(stall, Date.now());
 
   const open = () => {
@@ -34,19 +35,19 @@ const StallRow = ({ stall, onUse }) => {
         </View>
       )}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="title" bold numberOfLines={1} className="flex-1">
-            {stall.name}
-          </Text>
-          <Rating average={stall.ratingAvg} count={stall.ratingCount} />
-        </View>
-        <Text color="secondary" numberOfLines={1}>
-          <Text color={isOpen ? 'success' : 'error'}>{t(isOpen ? 'discovery.open' : 'discovery.closed')}</Text>
-          {` · ${joinFacts(t(`stallCategories.${stall.category}`), distanceTo(stall, pin) ?? stall.landmark)}`}
+        <Text variant="title" bold numberOfLines={1}>
+          {stall.name}
         </Text>
-        {goods.length > 0 && (
+        <View className="flex-row items-center gap-2">
+          <Rating average={stall.ratingAvg} count={stall.ratingCount} />
+          <Text color="secondary" numberOfLines={1} className="flex-1">
+            <Text color={isOpen ? 'success' : 'error'}>{t(isOpen ? 'discovery.open' : 'discovery.closed')}</Text>
+            {` · ${joinFacts(t(`stallCategories.${stall.category}`), distanceTo(stall, pin))}`}
+          </Text>
+        </View>
+        {Boolean(note) && (
           <Text variant="meta" numberOfLines={1}>
-            {goods.map(({ title }) => title).join(', ')}
+            {note}
           </Text>
         )}
       </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { openMenu } from '../../../components/dialogs';
 import IconButton from '../../../components/IconButton';
 import CartButton from '../../../components/orders/CartButton';
+import ReportSheet from '../../../components/ReportSheet';
 import Resource from '../../../components/Resource';
 import Screen from '../../../components/Screen';
 import { useSheet } from '../../../components/use-sheet';
@@ -10,17 +11,19 @@ import { linkTo } from '../../../helpers/links';
 import { priceLabel } from '../../../helpers/product-label';
 import { shareText } from '../../../helpers/share';
 import ShareProduct from '../../orders/chat/ShareProduct';
+import { useMe } from '../../../repository/session';
 import ProductBody from './ProductBody';
 
 const Product = ({ route }) => {
   const { t } = useTranslation();
   const query = useProduct(route.params.productId);
   const product = query.data;
+  const me = useMe();
   const [sheet, openSheet] = useSheet();
 
-  const share = () =>
+  const showOptions = () =>
     openMenu({
-      title: t('common.share'),
+      title: product.title,
       items: [
         {
           icon: 'chatbubbles-outline',
@@ -32,12 +35,17 @@ const Product = ({ route }) => {
           label: t('discovery.shareLink'),
           onPress: () => shareText(`${product.title}: ${priceLabel(product)}\n${linkTo(`/products/${product.id}`)}`),
         },
+        me.id !== product.stall.ownerId && {
+          icon: 'flag-outline',
+          label: t('discovery.reportProduct'),
+          onPress: () => openSheet(ReportSheet, { targetType: 'product', targetId: product.id }),
+        },
       ],
     });
   const actions = (
     <>
-      {product && <IconButton icon="share-social-outline" label={t('common.share')} onPress={share} />}
       <CartButton />
+      {product && <IconButton icon="ellipsis-vertical" label={t('common.options')} onPress={showOptions} />}
     </>
   );
 
