@@ -13,7 +13,7 @@ const Artwork = ({ product }) => {
   const navigation = useNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('Product', { productId: product.id })} className="gap-0.5 px-4 py-2">
-      <Picture url={product.pictureUrl} contentFit="contain" className="mb-1.5 h-60 rounded-card bg-quiet" />
+      <Picture thumb url={product.pictureUrl} contentFit="contain" className="mb-1.5 h-60 rounded-card bg-quiet" />
       <Text variant="title" bold>
         {product.title}
       </Text>
