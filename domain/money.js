@@ -109,7 +109,8 @@ export const parsePrice = (input, { country, language, allowZero = false }) => {
   if (parts.error) return parts;
   const places = digits + power;
   const fraction = parts.fraction.replace(/0+$/, '');
-  if (fraction.length > places) {
+  // Spare zeros come from receipts (5,000.00), but 1,5000 is a slip and not one and a half.
+  if (fraction.length > places || parts.fraction.length > Math.max(places, 2)) {
     return digits
       ? { error: 'price_decimals', params: { digits } }
       : { error: 'price_whole', params: { currency: symbol } };

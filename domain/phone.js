@@ -41,7 +41,8 @@ export const parsePhone = (input, country) => {
   const compact = text.replace(/[ ().\-/]/g, '');
   if (/^\+?\d{7,}[,;]\+?\d{7,}/.test(compact)) return { error: 'phone_several' };
   if (!/^\+?\d+$/.test(compact)) return { error: 'phone_characters' };
-  if (compact.length > LONGEST_NUMBER) return { error: text.includes('/') ? 'phone_several' : 'phone_too_long' };
+  if (compact.length > LONGEST_NUMBER)
+    return { error: /\/|\d{8} \+?\d{8}/.test(text) ? 'phone_several' : 'phone_too_long' };
 
   const home = countryPack(country)?.code;
   const international = compact.replace(/^00(?=[1-9])/, '+');

@@ -10,7 +10,7 @@ const DECORATION = unicodePattern(
   'g',
 );
 const LEADERS = /\t|\.{2,}|…|_{2,}|-{2,}|=>/g;
-const LIST_NUMBER = /^[\d٠-٩]{1,4}(?:\)|\.(?![\d٠-٩])| ?[:-] )/;
+const LIST_NUMBER = /^[\d٠-٩]{1,4}(?:\)|\.(?![\d٠-٩])| ?[:-] )|^[a-z]\) /;
 // A comma parts products unless it stands between two digits.
 const ITEM_END = /[;|؛]|[,،](?![\d٠-٩])/;
 const DIGIT = /[\d٠-٩۰-۹]/;
@@ -46,9 +46,10 @@ const itemsOf = (text) => {
 const readLine = (typed, locale) => {
   const text = undecorate(typed);
   const items = itemsOf(text).map((item) => ({ text: item, ...readItem(item, locale) }));
-  // "Rice 5kg, 800" is one product, in which the comma only comes before the price.
+  // "Rice 5kg, 800" is one product and "Stall 14, Gikomba" is none, so one price alone does not make a list.
+  const priced = items.filter(({ error }) => error !== 'line_no_price');
   const isList =
-    items.length > 1 && items.some(({ row }) => row) && !items.some(({ error }) => error === 'line_no_title');
+    priced.length > 1 && items.some(({ row }) => row) && !items.some(({ error }) => error === 'line_no_title');
   return isList ? items : [{ text: typed, ...readItem(text, locale) }];
 };
 

@@ -4,6 +4,7 @@
 // kg, piece: our two units. per: leads a unit. perPrefix: the same, written as part of the unit's word.
 // lot: stands between a count and its price. size: follows the number of a pack size. filler: may follow a price.
 // opening: starts a line that is not a product. notice: marks such a line wherever it stands.
+// label: is no product when it is the whole name. from: leads the bottom of a range. gone: says that it is sold out.
 export const PRICE_LIST_WORDS = {
   en: {
     kg: 'kg, kgs, kilo, kilos, kilogram, kilograms',
@@ -12,6 +13,9 @@ export const PRICE_LIST_WORDS = {
     lot: 'for, at',
     size: 'g, gm, gms, gr, gram, grams, l, lt, ltr, ltrs, litres, liter, liters, ml, cl, m, cm, mm, lb, lbs, oz, inch, yards, pcs, pieces, pk, dozen, x, %',
     filler: 'only, net, today',
+    label: 'total, price, balance, monday, tuesday, wednesday, thursday, friday, saturday, sunday',
+    from: 'from, about, up to',
+    gone: 'sold out, out of stock, finished, not available',
     opening:
       'call, text, sms, tel, phone, contact, contacts, open, opening, closed, closing, we, delivery, transport, minimum, good morning, good afternoon, good evening, hello, hi, welcome, happy, thank, thanks, date, location, shop no, stall no, order, orders',
     notice:
@@ -24,6 +28,9 @@ export const PRICE_LIST_WORDS = {
     lot: 'pour, à',
     size: 'grammes, pièces, mètres',
     filler: 'seulement',
+    label: 'prix, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche',
+    from: 'à partir de, environ',
+    gone: 'épuisé, épuisée, épuisés, rupture',
     opening:
       'bonjour, bonsoir, salut, merci, bienvenue, appelez, appel, téléphone, ouvert, fermé, livraison, commande, commandes, nous, adresse, prix du, tarif, tarifs',
     notice: 'liste des prix, orange money, wave, moov money, compte, remise',
@@ -33,6 +40,9 @@ export const PRICE_LIST_WORDS = {
     per: 'kwa, kila',
     lot: 'kwa',
     filler: 'tu, pekee',
+    label: 'bei',
+    from: 'kuanzia',
+    gone: 'imeisha, zimeisha, hakuna',
     opening: 'habari, karibu, karibuni, asante, asanteni, piga, simu, tupigie, tunafungua, usafiri, jumla, tarehe',
     notice: 'bei za, orodha, lipa, namba, akaunti',
   },
@@ -43,6 +53,9 @@ export const PRICE_LIST_WORDS = {
     lot: 'por, a',
     size: 'litros, gramas, unidades',
     filler: 'apenas',
+    label: 'preço',
+    from: 'desde',
+    gone: 'esgotado, esgotada',
     opening:
       'bom dia, boa tarde, boa noite, olá, obrigado, obrigada, ligue, contacto, telefone, aberto, entrega, entregas',
     notice: 'preços, iban, multicaixa, conta',
@@ -55,6 +68,9 @@ export const PRICE_LIST_WORDS = {
     lot: 'ب',
     size: 'جرام, غرام, جم, مل',
     filler: 'فقط',
+    label: 'السعر, الإجمالي',
+    from: 'يبدأ من',
+    gone: 'نفد, غير متوفر',
     opening: 'صباح, مساء, السلام, مرحبا, شكرا, للطلب, للتواصل, اتصل, هاتف, تليفون, توصيل, التوصيل',
     notice: 'أسعار, الأسعار, واتساب, فودافون كاش',
   },

@@ -2,9 +2,9 @@ import { countryPack } from '../countries.js';
 import { LEADING_MULTIPLIERS } from '../data/price-list-words.js';
 import { moneyWordKind } from '../money.js';
 import { unicodePattern } from '../text.js';
-import { isMeasure, isPerWord, isSize } from './vocabulary.js';
+import { isLotWord, isMeasure, isPerWord, isSize } from './vocabulary.js';
 
-const NUMBER = /\d{1,3}(?: \d{3})+(?:[.,٫]\d+)?(?!\d)|\d+(?:[.,'٫٬$]\d+)*/g;
+const NUMBER = /\d\/\d(?!\d)|\d{1,3}(?: \d{3})+(?:[.,٫]\d+)?(?!\d)|\d+(?:[.,'٫٬$]\d+)*/g;
 const MONEY_WORD = '[\\p{L}\\p{Sc}#][\\p{L}\\p{M}\\p{Sc}.]*';
 const WORD_BEFORE = unicodePattern(`(?:^|[^\\p{L}\\p{M}\\p{N}\\p{Sc}])(${MONEY_WORD})( ?)$`);
 const WORD_AFTER = unicodePattern(`^( ?)(/[=-]|%|${MONEY_WORD})`);
@@ -50,7 +50,7 @@ export const findAmounts = (text, country) =>
     const [, gap, nextWord] = after.match(WORD_AFTER) ?? [];
     const introduced = lead > 0 || /@ ?$/.test(before);
 
-    if (!lead && ENDS_IN_LETTER.test(before)) return [];
+    if (!lead && ENDS_IN_LETTER.test(before) && !isLotWord(before.split(' ').at(-1))) return [];
     const isPackSize = nextWord && !nextWord.includes('$') && isSize(nextWord); // 5 L is litres, 5 L$ is money
     if (!introduced && (isPackSize || (nextWord && !gap && !tail))) return [];
     const marked = introduced || tail > 0 || /^ ?\/ ?\D/.test(after);

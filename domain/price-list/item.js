@@ -35,7 +35,9 @@ const choosePrice = (text, found) => {
 
   const between = text.slice(previous.end, last.start);
   if (!previous.marked && /^\d{1,2}$/.test(previous.figures) && words.isLotWord(between.trim())) {
-    return amounts.slice(0, -2).some(({ marked }) => marked)
+    // "Oranges 50 for 3" may be either way round.
+    const mayBeReversed = !last.marked && Number(last.figures) <= Number(previous.figures);
+    return mayBeReversed || amounts.slice(0, -2).some(({ marked }) => marked)
       ? { error: 'line_several_prices' }
       : { price: last, lot: previous };
   }
@@ -49,7 +51,7 @@ const choosePrice = (text, found) => {
   const [firstWord] = between.trim().split(' ');
   if (
     amounts.length === 2 &&
-    previous.marked &&
+    (previous.marked || !words.isLotWord(firstWord)) &&
     !last.marked &&
     last.figures.length < 3 &&
     words.isPerWord(firstWord)
@@ -96,7 +98,7 @@ const splitTitle = (text) => {
   if (parts.length > 1 && words.isLotWord(parts.at(-1)) && parts.at(-1) !== 'A') parts.pop();
   const [lead = '', last = ''] = parts.slice(-2);
   const announced = parts.length > 2 && (lead === '/' || words.isPerWord(lead));
-  const ownUnit = !/\d$/.test(normalizeDigits(lead)) && words.ownUnitOf(last);
+  const ownUnit = !/[\d½¼¾]$/.test(normalizeDigits(lead)) && words.ownUnitOf(last);
   if (announced && (ownUnit || words.isMeasure(last)))
     return { title: parts.slice(0, -2).join(' '), unit: ownUnit || last };
   if (ownUnit === 'kg') return { title: parts.slice(0, -1).join(' '), unit: ownUnit };
@@ -126,6 +128,9 @@ export const readItem = (typed, locale) => {
   const named = splitTitle(priceLeads ? after : before);
   const title = trimDividers(named.title);
   if (!LETTER.test(title)) return { error: 'line_no_title' };
+  if (words.isLabel(title)) return { error: 'line_not_product' };
+  if (words.opensARange(before)) return { error: 'price_range', title };
+  if (words.saysSoldOut(text)) return { error: 'line_sold_out', title };
   if (mayBeTwoNumbers(price, locale)) return { error: 'line_several_prices', title };
 
   const { minor, ...refusal } = parsePrice(text.slice(price.start, price.end), locale);

@@ -13,11 +13,15 @@ const isKg = matcher(wordsOf('kg'));
 const isPiece = matcher(wordsOf('piece'));
 const isListedMeasure = matcher([...Object.values(UNITS_BY_LANGUAGE), ...Object.values(UNITS_BY_COUNTRY)].flat());
 const isListedSize = matcher(wordsOf('size'));
-const [OPENINGS, NOTICES] = ['opening', 'notice'].map((kind) => wordsOf(kind).map((words) => ` ${fold(words)} `));
+const spaced = (text) => ` ${foldForSearch(text)} `;
+const [OPENINGS, NOTICES, FROMS, GONES] = ['opening', 'notice', 'from', 'gone'].map((kind) =>
+  wordsOf(kind).map(spaced),
+);
 const PER_PREFIXES = wordsOf('perPrefix');
 
 export const isPerWord = matcher(wordsOf('per'));
 export const isLotWord = matcher(wordsOf('lot'));
+export const isLabel = matcher(wordsOf('label'));
 export const isFiller = matcher(wordsOf('filler'));
 export const isMeasure = (word) => isListedMeasure(word) || isListedMeasure(word.replace(/e?s$/, ''));
 export const isSize = (word) => isKg(word) || isListedSize(word);
@@ -38,8 +42,11 @@ export const withoutPerPrefix = (word) => {
   return prefix && word.slice(prefix.length);
 };
 
+export const opensARange = (before) => FROMS.some((words) => spaced(before).endsWith(words));
+export const saysSoldOut = (text) => GONES.some((words) => spaced(text).includes(words));
+
 /** Whether a line is a greeting, a heading, or says how to call or pay. */
 export const isNotice = (text) => {
-  const words = ` ${foldForSearch(text)} `;
+  const words = spaced(text);
   return OPENINGS.some((opening) => words.startsWith(opening)) || NOTICES.some((notice) => words.includes(notice));
 };
