@@ -5,7 +5,7 @@ export const SENDABLE_KINDS = ['text', 'voice', 'image', 'sticker', 'gif', 'card
 export const isWrittenByUser = ({ kind, card }) =>
   kind === 'card' ? Boolean(card?.isShared) : SENDABLE_KINDS.includes(kind);
 
-export const isEditable = (message) => isWrittenByUser(message) && ['text', 'image', 'card'].includes(message.kind);
+const isEditable = (message) => isWrittenByUser(message) && ['text', 'image', 'card'].includes(message.kind);
 
 export const countsAsUnread = (message, userId) => message.senderId !== userId && !message.isQuiet && !message.removal;
 

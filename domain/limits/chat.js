@@ -16,5 +16,7 @@ export const CHAT_LIMITS = {
   // In a larger group a sender hears only when everyone has the message, and when everyone has read it.
   groupSizeForEachReceipt: 8,
   strangerChats: { name: 'stranger-chats', points: 40, seconds: 3600, code: 'too_many_new_chats' },
+  // In a group, one of these becomes a thousand frames.
+  typingSignals: { name: 'typing', points: 20, seconds: 10 },
   inviteTries: { name: 'invite-tries', points: 60, seconds: 3600 },
 };

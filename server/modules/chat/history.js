@@ -6,10 +6,26 @@ import { conversationsOf, OTHERS_CURSORS, presentWithStatus } from './summaries.
 
 const readCursor = cursorReader(position);
 
-function readingOf({ since, after, before }) {
-  if (since !== undefined) return { column: 'rev', from: since, isForwards: true };
-  if (after !== undefined) return { column: 'seq', from: after, isForwards: true };
-  return { column: 'seq', from: before, isForwards: false };
+/** Seqs have no gaps, so a page is a known range of them, however long the chat and whatever plan is chosen. */
+function rangeOf({ joinedSeq, lastSeq }, { after, before, limit }, cursor) {
+  if (after !== undefined) {
+    const first = Math.min(lastSeq, Math.max(joinedSeq, cursor ?? after)) + 1;
+    return { first, last: first + limit, order: 'asc' };
+  }
+  const last = Math.min(lastSeq, (cursor ?? before ?? Infinity) - 1);
+  return { first: Math.max(joinedSeq + 1, last - limit), last, order: 'desc' };
+}
+
+function narrow(messages, chat, query) {
+  const [cursor] = readCursor(query.cursor) ?? [];
+  if (query.since !== undefined) {
+    return messages
+      .where('seq', '>', chat.joinedSeq)
+      .where('rev', '>', cursor ?? query.since)
+      .orderBy('rev');
+  }
+  const { first, last, order } = rangeOf(chat, query, cursor);
+  return messages.where('seq', '>=', first).where('seq', '<=', last).orderBy('seq', order);
 }
 
 /**
@@ -18,23 +34,17 @@ function readingOf({ since, after, before }) {
  */
 export async function listMessages(ctx, userId, conversationId, query) {
   const chat = await conversationsOf(ctx, userId)
-    .select(['type', 'rev', 'member.joinedSeq', ...OTHERS_CURSORS])
+    .select(['type', 'rev', 'lastSeq', 'member.joinedSeq', ...OTHERS_CURSORS])
     .where('chat.id', '=', conversationId)
     .where('member.hasLeft', '=', false)
     .executeTakeFirst();
   if (!chat) throw refusalOf('not_a_member');
 
-  const { column, from, isForwards } = readingOf(query);
-  const [start = from] = readCursor(query.cursor) ?? [];
-  const rows = await selectMessages(ctx)
-    .where('conversationId', '=', conversationId)
-    .where('seq', '>', chat.joinedSeq)
-    .$if(start !== undefined, (rest) => rest.where(column, isForwards ? '>' : '<', start))
-    .orderBy(column, isForwards ? 'asc' : 'desc')
+  const rows = await narrow(selectMessages(ctx).where('conversationId', '=', conversationId), chat, query)
     .limit(query.limit + 1)
     .execute();
 
-  const { items, next } = toPage(rows, query.limit, (row) => [row[column]]);
+  const { items, next } = toPage(rows, query.limit, (row) => [query.since === undefined ? row.seq : row.rev]);
   items.sort((a, b) => a.seq - b.seq);
   return { items: items.map((row) => presentWithStatus(row, userId, chat)), next, rev: chat.rev };
 }

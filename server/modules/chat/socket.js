@@ -1,3 +1,4 @@
+import { CHAT_LIMITS } from '../../../domain/limits/chat.js';
 import * as s from '../../core/schema.js';
 import { whoBlocks } from '../accounts/people.js';
 import { refusalOf } from './members.js';
@@ -5,9 +6,6 @@ import { recordReceipt } from './receipts.js';
 import { rosterOf } from './rosters.js';
 import { draftFields, position } from './schemas.js';
 import { prepareMessage, presentToSender, storeMessage } from './send.js';
-
-// One frame can become a thousand, so a connection's typing signals are passed on no faster than this.
-const TYPING_GAP_MS = 1000;
 
 const failedFrame = ({ id }, error) => ({
   type: 'message.status',
@@ -45,22 +43,12 @@ function handleReceipts(ctx) {
 }
 
 function handleTyping(ctx) {
-  const lastStarts = new WeakMap();
-
-  function isWorthPassingOn(connection, conversationId, typing) {
-    const last = lastStarts.get(connection);
-    const isRecent = last?.conversationId === conversationId && Date.now() - last.at < TYPING_GAP_MS;
-    if (isRecent && last.typing === typing) return false;
-    lastStarts.set(connection, { conversationId, typing, at: Date.now() });
-    return true;
-  }
-
   async function passOn(connection, conversationId, typing) {
     const { id: userId, name } = connection.user;
+    await ctx.limit(CHAT_LIMITS.typingSignals, userId);
     const { type, members } = await rosterOf(ctx, conversationId);
     const otherIds = members.map((member) => member.userId).filter((id) => id !== userId);
     if (otherIds.length === members.length) throw refusalOf('not_a_member');
-    if (!isWorthPassingOn(connection, conversationId, typing)) return;
     if (type === 'direct' && (await whoBlocks(ctx, userId, otherIds)).length > 0) return;
     ctx.sockets.send(otherIds, { type: 'typing', conversationId, userId, typing, ...(type === 'group' && { name }) });
   }
