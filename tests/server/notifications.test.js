@@ -8,10 +8,12 @@ import { NOTIFICATION_MODULES } from '../../domain/notifications/modules.js';
 import { inTransaction } from '../../server/core/database/transaction.js';
 import { word } from '../../server/core/wording.js';
 import { markAlertsRead } from '../../server/modules/notifications/inbox.js';
-import { allKinds, registerAlertKinds } from '../../server/modules/notifications/kinds.js';
+import { allKinds } from '../../server/modules/notifications/kinds.js';
 import { notify } from '../../server/modules/notifications/notify.js';
 import { assertRefused } from '../support/client.js';
+import { place, step } from '../support/orders.js';
 import { startTestServer } from '../support/server.js';
+import { openStall } from '../support/stalls.js';
 
 const server = await startTestServer({ env: { RATE_LIMITS: 'off' } });
 after(server.stop);
@@ -19,7 +21,6 @@ after(server.stop);
 const registered = Object.entries(allKinds(server.ctx)).flatMap(([module, kinds]) =>
   kinds.map((kind) => ({ module, kind })),
 );
-registerAlertKinds(server.ctx, 'market', ['new_order']);
 
 const alert = (user, fields, ctx = server.ctx) =>
   notify(ctx, [user.id], { module: 'market', kind: 'new_order', link: '/orders/1', ...fields });
@@ -196,6 +197,16 @@ test("reading counts down, clears the other devices and touches nobody else's", 
   await alert(user);
   await user.post('/notifications/read', { upTo });
   assert.deepEqual(await user.get('/notifications/unread'), { total: 1, modules: { market: 1 } });
+});
+
+test('accepting an order reads its alert', async () => {
+  const { seller, products } = await openStall(server, {
+    products: [{ title: 'Onions', priceMinor: 5000, stock: null }],
+  });
+  const order = await place(await server.signIn(), [[products[0], 1]], { paymentMethod: 'direct' });
+  assert.equal((await seller.get('/notifications/unread')).total, 1);
+  await step(seller, order, 'accept');
+  assert.equal((await seller.get('/notifications/unread')).total, 0);
 });
 
 test('a device that was away gets what is still due, and never what was silenced', async () => {

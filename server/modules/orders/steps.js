@@ -5,6 +5,7 @@ import { itemsTotal, reduceItems } from '../../../domain/orders/totals.js';
 import { inTransaction } from '../../core/database/transaction.js';
 import { badField } from '../../core/refusal.js';
 import { logModeration } from '../moderation/log.js';
+import { markAlertsRead } from '../notifications/inbox.js';
 import { alertSide } from './alerts.js';
 import { cancelOrder } from './cancel.js';
 import { roleIn } from './disputes.js';
@@ -85,5 +86,6 @@ export const takeStep = (ctx, user, id, step, { id: requestId, ...body }) =>
     const by = await roleIn(ctx, order, user);
     if (requestId && order.timeline.some((event) => event.requestId === requestId && event.by === by)) return order;
     requireStep(ctx, step, order, by);
+    await markAlertsRead(ctx, [user.id], `/orders/${id}`);
     return STEPS[step](ctx, order, body, { by, requestId }, user);
   });
