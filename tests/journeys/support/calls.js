@@ -5,6 +5,7 @@ export const ALLOWED = { permissions: ['microphone', 'camera'] };
 
 /** Runs in the page before the app, and keeps hold of the connections, tracks and tones that the app makes. */
 export function watchMedia() {
+  if (!navigator.mediaDevices) return;
   const media = (window.media = { connections: [], tracks: [], tones: [] });
   window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
     construct(Connection, settings) {

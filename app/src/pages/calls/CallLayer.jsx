@@ -10,7 +10,7 @@ import CallScreen from './CallScreen';
 import IncomingCall from './IncomingCall';
 import { CALL_COLORS } from './look';
 
-const FILL = { flex: 1 };
+const FILL = { flex: 1, outlineWidth: 0, outlineStyle: 'solid' };
 
 const CallLayer = () => {
   const call = useCall((stage) => stage.call);
@@ -27,7 +27,8 @@ const CallLayer = () => {
     >
       <StatusBar style="light" />
       <SchemeContext.Provider value="dark">
-        <LinearGradient colors={CALL_COLORS.ground} style={FILL}>
+        {/* It takes the focus, or else someone who is typing would decline with their next space. */}
+        <LinearGradient tabIndex={-1} colors={CALL_COLORS.ground} style={FILL}>
           {call.phase === 'incoming' ? <IncomingCall call={call} /> : <CallScreen call={call} />}
         </LinearGradient>
       </SchemeContext.Provider>
