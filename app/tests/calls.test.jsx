@@ -17,7 +17,6 @@ import { connections, tracks } from './support/webrtc';
 jest.mock('react-native-webrtc', () => require('./support/webrtc'));
 jest.mock('react-native-incall-manager');
 jest.mock('react-native-flash-message', () => ({ showMessage: jest.fn() }));
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: async () => {} }));
 jest.mock('expo-camera', () => ({
   Camera: { requestMicrophonePermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
 }));
@@ -210,10 +209,10 @@ test('a dropped link is made again, and one that stays down ends the call', asyn
   const first = await talk(false);
   act(() => first.become('disconnected'));
   screen.getByText('Reconnecting…');
-  await pass(5000);
+  await pass(6000);
   const second = await connect();
   expect([first.connectionState, sent('describe').at(-1).attempt]).toEqual(['closed', 2]);
-  screen.getByText('0:05');
+  screen.getByText('0:06');
 
   act(() => second.become('failed'));
   await pass(48_000);

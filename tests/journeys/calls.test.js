@@ -6,7 +6,7 @@ import { startCoturn } from '../../scripts/services/coturn.js';
 import { requirePrograms } from '../../scripts/setup/programs.js';
 import { relayOf } from '../../server/modules/calls/relay/index.js';
 import { eventually } from '../support/eventually.js';
-import { ALLOWED, isSounding, openDevices, receives, watchMedia } from './support/calls.js';
+import { ALLOWED, isSounding, joinCellular, openDevices, receives, watchMedia } from './support/calls.js';
 import { makeChat, write } from './support/chat.js';
 import { startJourneys } from './support/index.js';
 
@@ -17,7 +17,8 @@ const { server, open } = await startJourneys({ env });
 const NAMES = ['Njeri Wambui', 'Otieno Odhiambo', 'Amina Hassan'];
 const TIMER = /^\d+:\d\d$/;
 
-const hold = (user, chat, settings) => open(user, `/chats/${chat.id}`, { ...ALLOWED, script: watchMedia, ...settings });
+const hold = (user, chat, settings) =>
+  open(user, `/chats/${chat.id}`, { ...ALLOWED, script: `(${watchMedia})(); (${joinCellular})();`, ...settings });
 
 async function scene(size = 2) {
   const users = await Promise.all(NAMES.slice(0, size).map((name) => server.signIn({ name })));
@@ -42,8 +43,9 @@ async function seeEachOther([caller, callee]) {
 test('two people see and hear each other, chat meanwhile, and hang up', async () => {
   const { phones } = await scene();
   const [caller, callee] = phones;
-  await seeEachOther(phones);
-  await caller.sees(/KB used$/);
+  const [[{ width }]] = await seeEachOther(phones);
+  assert.ok(width <= 320, 'Video starts small on cellular');
+  await caller.sees(/B used$/);
 
   await callee.tap('Mute');
   await caller.sees('Otieno Odhiambo is muted');

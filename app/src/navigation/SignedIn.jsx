@@ -12,6 +12,7 @@ import { lazy } from '../components/lazy';
 import { forgetAddress, HAS_ADDRESS_BAR } from '../helpers/incoming-links';
 import { useWantedPath } from '../helpers/links';
 import { setOpenScreen } from '../repository/alerts';
+import CallFrame from '../pages/calls/CallFrame';
 import { useOnline } from '../repository/connection';
 import { useSession } from '../repository/session';
 import Home from './Home';
@@ -72,10 +73,12 @@ const SignedIn = () => {
       onReady={() => setReady(true)}
       {...useNavigationLook()}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="Home" component={Home} />
-        {SCREENS}
-      </Stack.Navigator>
+      <CallFrame>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="Home" component={Home} />
+          {SCREENS}
+        </Stack.Navigator>
+      </CallFrame>
       <AlertBanner key={online} />
     </NavigationContainer>
   );

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { setTimeout as pause } from 'node:timers/promises';
 import { eventually } from '../../support/eventually.js';
+
+const SAMPLE_MS = 250;
 
 export const ALLOWED = { permissions: ['microphone', 'camera'] };
 
@@ -38,6 +41,7 @@ export const linksOf = (phone) =>
           const pair = report.get(find('transport').selectedCandidatePairId);
           const [local, remote] = [pair.localCandidateId, pair.remoteCandidateId].map((id) => report.get(id));
           return {
+            id: local.id,
             route: [local.candidateType, remote.candidateType],
             relayUrl: local.url,
             audioBytes: find('inbound-rtp', 'audio')?.bytesReceived ?? 0,
@@ -49,25 +53,24 @@ export const linksOf = (phone) =>
   );
 
 /** Waits until sound, and pictures if asked, are arriving from each of `peers` others through the relay. */
-export async function receives(phone, { peers = 1, video = false } = {}) {
-  const before = await eventually(
-    async () => {
-      const links = await linksOf(phone);
-      assert.equal(links.length, peers);
-      return links;
-    },
-    { giveUpAfterMs: 40_000 },
-  );
-  return eventually(async () => {
+export function receives(phone, { peers = 1, video = false } = {}) {
+  const first = new Map();
+  const check = async () => {
     const links = await linksOf(phone);
-    before.forEach(({ audioBytes, frames }, at) => {
-      assert.deepEqual(links[at].route, ['relay', 'relay']);
-      assert.ok(links[at].audioBytes > audioBytes, 'No sound is arriving');
-      if (video) assert.ok(links[at].frames > frames, 'No pictures are being decoded');
-    });
+    for (const link of links) if (!first.has(link.id)) first.set(link.id, link);
+    assert.equal(links.length, peers);
+    for (const { id, route, audioBytes, frames } of links) {
+      assert.deepEqual(route, ['relay', 'relay']);
+      assert.ok(audioBytes > first.get(id).audioBytes, 'No sound is arriving');
+      if (video) assert.ok(frames > first.get(id).frames, 'No pictures are being decoded');
+    }
     return links;
-  });
+  };
+  return eventually(() => pause(SAMPLE_MS).then(check), { giveUpAfterMs: 60_000 });
 }
+
+/** Runs in the page, and puts the phone on mobile data. */
+export const joinCellular = () => Object.defineProperty(navigator.connection, 'type', { value: 'cellular' });
 
 export const openDevices = (phone) =>
   phone.page.evaluate(() =>

@@ -3,10 +3,11 @@ import { systemClock } from '../../helpers/clock';
 import { reportCrash } from '../../helpers/crashes';
 import { openConnection } from './connection';
 
-/** Enough for a handshake over a slow network. */
-const ATTEMPT_MS = 12_000;
+const ANSWER_MS = 10_000;
+/** Enough for a slow phone on a slow network. Starting over any sooner would keep it from ever finishing. */
+const HANDSHAKE_MS = 20_000;
 /** A drop often mends itself. */
-const MEND_MS = 2000;
+const MEND_MS = 3000;
 const STILLS_TO_STALL = 2;
 
 /**
@@ -41,7 +42,7 @@ export const createLink = ({ leads, iceServers, outgoing, expectsVideo, describe
   const begin = (number) => {
     connection?.close();
     [attempt, isAnswered, stills, last] = [number, false, 0, { bytes: 0, frames: 0 }];
-    retryIn(ATTEMPT_MS);
+    retryIn(ANSWER_MS);
     show({ isConnected: false, isStalled: false, stream: null });
     connection = openConnection({
       iceServers: iceServers(),
@@ -76,6 +77,7 @@ export const createLink = ({ leads, iceServers, outgoing, expectsVideo, describe
       if (!isAwaited || description.type !== (leads ? 'answer' : 'offer')) return;
       if (!leads) begin(number);
       isAnswered = true;
+      retryIn(HANDSHAKE_MS);
       // A description that cannot be used is the other side's fault, and leads to another attempt.
       connection.take(description).then(tune, () => {});
     },

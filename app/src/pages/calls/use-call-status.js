@@ -10,10 +10,9 @@ export const useCallStatus = ({ phase, since, reason }) => {
   const { t } = useTranslation();
   const [now, setNow] = useState(systemClock.elapsed);
   useEffect(() => {
-    if (phase !== 'active') return;
     const timer = setInterval(() => setNow(systemClock.elapsed()), REFRESH_MS);
     return () => clearInterval(timer);
-  }, [phase]);
+  }, []);
   if (phase === 'active') return formatDuration(Math.floor(Math.max(0, now - since) / 1000));
   return phase === 'ended' ? t(`calls.endings.${reason}`) : t(`calls.phases.${phase}`);
 };
