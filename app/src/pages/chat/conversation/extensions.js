@@ -1,3 +1,5 @@
+import CallButtons from '../../calls/CallButtons';
+import CallRecord from '../../calls/CallRecord';
 import { MARKET_CARDS, OFFER_ATTACHMENT, OPENING_PRODUCT } from '../../orders/chat/in-chat';
 import { CALCULATOR, MAKE_TASK, TASK_CARDS, TASK_TABS } from '../../tasks/in-chat';
 
@@ -7,7 +9,7 @@ import { CALCULATOR, MAKE_TASK, TASK_CARDS, TASK_TABS } from '../../tasks/in-cha
 export const TABS = [...TASK_TABS];
 
 /** Components of `{chat}`, among the header's buttons. */
-export const HEADER_BUTTONS = [];
+export const HEADER_BUTTONS = [CallButtons];
 
 /**
  * `{icon, label, Sheet, show?(chat)}`, behind the composer's clip. `Sheet` gets `{chat, insertText, onClose}`.
@@ -22,7 +24,7 @@ export const MESSAGE_ACTIONS = [MAKE_TASK];
 export const CARDS = { ...TASK_CARDS, ...MARKET_CARDS };
 
 /** By `message.kind`, for the kinds that chat does not draw itself: a component of `{message, isOwn}`, in a bubble. */
-export const MESSAGE_KINDS = {};
+export const MESSAGE_KINDS = { call: CallRecord };
 
 /**
  * Cards that a chat can be opened with, as `?card=TYPE&cardId=ID`, and that go with the next message. By type:
