@@ -9,7 +9,6 @@ import { runSocket } from './socket';
 
 const inTurn = createLimiter(1);
 const starters = new Set();
-const wipers = new Set();
 let stops = [];
 
 const runStarter = (start) => {
@@ -22,9 +21,6 @@ export const onSession = (start) => {
   starters.add(start);
   if (useSession.getState().status === 'signedIn') runStarter(start);
 };
-
-/** Runs `wipe()` when a user's things leave the phone, for whatever a module keeps outside their storage. */
-export const onWipe = (wipe) => void wipers.add(wipe);
 
 const close = async (next) => {
   const { storage } = useSession.getState();
@@ -47,7 +43,7 @@ const open = async ({ user, token }) => {
   waiting.forEach(runStarter);
 };
 
-const wipe = () => Promise.allSettled([wipeUserStorage(), wipeFiles(), ...[...wipers].map(async (run) => run())]);
+const wipe = () => Promise.allSettled([wipeUserStorage(), wipeFiles()]);
 
 /** Takes up the saved session: at start-up, and when another browser tab signs in or out. */
 export const restoreSession = () =>

@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { serverUrl } from '../helpers/server-address';
 import { useConnection } from '../repository/connection';
 import { useSession } from '../repository/session';
@@ -8,15 +7,6 @@ export const socket = createSocket({
   connect: () => new WebSocket(serverUrl('/ws').replace(/^http/, 'ws')),
   getToken: () => useSession.getState().token,
 });
-
-/** Calls `listener(frame)` for each frame of `type` while the component is mounted. */
-export const useFrame = (type, listener) => {
-  const latest = useRef(listener);
-  useEffect(() => {
-    latest.current = listener;
-  });
-  useEffect(() => socket.on(type, (frame) => latest.current(frame)), [type]);
-};
 
 /** Connects while someone is signed in. In the background the socket lives for as long as the system lets the app run. */
 export const runSocket = () => {

@@ -1,2 +1,2 @@
-// Modules that work with no screen open: outbox kinds, socket listeners, `onSession` and `onWipe` hooks.
+// Modules that work with no screen open: outbox kinds, socket listeners, `onSession` hooks.
 import './chat/engine';
