@@ -25,12 +25,11 @@ export const upload = ({ uri, purpose, id = newId() }, { signal, onProgress } = 
 /** How the outbox handles the files of its items. */
 export const queuedFiles = {
   keep: keepFile,
-  upload,
-  release: async ({ uri, url, purpose }) => {
-    try {
-      if (url && purpose !== 'public') await keepAsMedia(uri, url);
-    } finally {
-      await dropKeptFile(uri);
-    }
+  upload: async (file, options) => {
+    const uploaded = await upload(file, options);
+    // Before any screen learns the url, or it would download what it has just sent. Without a copy it simply does.
+    if (file.purpose !== 'public') await keepAsMedia(file.uri, uploaded.url).catch(() => {});
+    return uploaded;
   },
+  release: ({ uri }) => dropKeptFile(uri),
 };
