@@ -3,13 +3,15 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { Redis } from 'ioredis';
+import { callDevice } from '../support/calls.js';
 import { assertRefused, createClient, newPhone, signIn } from '../support/client.js';
 import { runCommandLine, spawnServer } from '../support/command.js';
 import { eventually } from '../support/eventually.js';
 import { jpeg } from '../support/pictures.js';
 import { startCluster } from './cluster.js';
 
-const cluster = await startCluster();
+// Only signalling is tried here, so nothing contacts this relay.
+const cluster = await startCluster({ TURN_URLS: 'turn:127.0.0.1', TURN_SECRET: 'a secret of some length' });
 after(cluster.stop);
 const [a, b] = cluster.nodes;
 
@@ -35,6 +37,18 @@ test('messages, typing and receipts cross between nodes', async () => {
   await bolaSocket.next('message.new', { body: 'Habari', alert: true });
   bolaSocket.send({ type: 'message.read', conversationId, seq });
   await amaSocket.next('message.status', { status: 'read', seq });
+});
+
+test('two people who call each other at once from different nodes share one call', async () => {
+  const { ama, bola, conversationId } = await chatAcrossNodes();
+  const devices = await Promise.all([ama, bola].map(callDevice));
+  const [first, second] = await Promise.all(devices.map((device) => device.start({ id: conversationId })));
+  const callId = first.report.id;
+  assert.equal(second.report.id, callId);
+  await devices[0].ask('describe', { callId, to: bola.id, attempt: 1, description: { type: 'offer', sdp: 'v=0' } });
+  await devices[1].socket.next('call.signal', { action: 'describe', from: ama.id });
+  await devices[1].ask('leave', { callId });
+  await devices[0].hears(({ outcome }) => outcome === 'completed');
 });
 
 test('a switch and a personal block set on one node are obeyed by the other', async () => {

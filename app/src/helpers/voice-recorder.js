@@ -1,7 +1,7 @@
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { ApiError } from './api-error';
-import { callOwnsSound } from './sound-owner';
+import { callOwnsSound, onCallTakingSound } from './sound-owner';
 import { stopVoice } from './voice-player';
 
 const BITS_PER_SECOND = 24_000;
@@ -63,7 +63,11 @@ export const useVoiceRecording = () => {
     };
     start().catch(() => setError(new ApiError({ code: 'voice_not_recorded' })));
 
+    // What has been said is kept, and the call is not recorded.
+    const stopWatching = onCallTakingSound(() => timer && finish.current().catch(() => {}));
+
     return () => {
+      stopWatching();
       wanted = false;
       if (timer) finish.current().catch(() => {});
     };
