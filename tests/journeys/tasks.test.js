@@ -96,8 +96,11 @@ test('a task for someone who has left meanwhile is refused, and its text is kept
   await phone.sees(/“Lock up” was not saved. That person is not in this chat/);
   await phone.shot('task-refused');
   await phone.tap('Options');
-  await phone.tap('Discard');
+  await phone.tap('Edit');
   await phone.seesNo(/was not saved/);
+  await holds(phone.field('Add a task'), 'Lock up');
+  await phone.tap('Add task');
+  await eventually(async () => assert.equal((await itemsOf(njeri, `${api}/tasks`)).length, 1));
 });
 
 test('T1: a shared note keeps a line written offline and one written meanwhile, and is sent as a message', async () => {
@@ -137,7 +140,7 @@ test('T1: a shared note keeps a line written offline and one written meanwhile, 
   await phone.shot('notes');
 });
 
-test('a note of my own is written offline from More, and syncs later', async () => {
+test('a note of my own is written offline from More, syncs later, and stays on the phone', async () => {
   const njeri = await server.signIn({ name: 'Njeri' });
   const phone = await open(njeri, '/more');
   await phone.tap('My notes');
@@ -150,6 +153,10 @@ test('a note of my own is written offline from More, and syncs later', async () 
   await phone.setOffline(false);
   await phone.seesNo('Waiting to send');
   assert.equal((await itemsOf(njeri, '/notes'))[0].text, 'Debts\nAmina 200');
+
+  await phone.page.route(`${server.url}/notes*`, (route) => route.abort());
+  await phone.page.reload();
+  await phone.sees('Amina 200');
 });
 
 test('in French, an admin runs a weekly round with three members, one of them offline for part of it', async (t) => {
@@ -168,7 +175,7 @@ test('in French, an admin runs a weekly round with three members, one of them of
   await admin.shot('round-form');
   await admin.tap('Lancer la cotisation');
   await admin.tap(/^J’ai payé 2\s500\sFCFA/);
-  await admin.sees(/^2\s500\sFCFA sur 10\s000\sFCFA/);
+  await admin.sees(/^2\s500\sFCFA sur\s10\s000\sFCFA/);
   await admin.sees(/ne garde pas d’argent/);
 
   await offline.sees(/3 manquants/);
@@ -208,7 +215,7 @@ test('in French, an admin runs a weekly round with three members, one of them of
   await admin.tap(/^Tour 2/);
   await admin.sees('Manquant · 4');
   await online.tab(/Tâches/);
-  await online.sees(/^0\sFCFA sur 10\s000/);
+  await online.sees(/^0\sFCFA sur\s10\s000/);
   await online.shot('round-tab');
   assert.equal((await itemsOf(khady, `${api}/rounds`)).length, 2);
 });

@@ -269,7 +269,8 @@ describe('contribution rounds', () => {
       [2, '2027-03-13', false, 0],
     ]);
 
-    const [second] = (await ben.get('/me/tasks')).rounds;
+    const [second] = (await admin.get('/me/tasks')).rounds;
+    assert.deepEqual(second.me, { id: admin.id, isAdmin: true, isDirect: false });
     await admin.patch(`/rounds/${second.id}`, { closed: true });
     await sweepAt('2027-03-20T09:00:00Z');
     assert.equal((await list(ben, rounds)).length, 2);

@@ -4,6 +4,9 @@ import { TASK_LIMITS } from '../../../domain/limits/tasks.js';
 import { selectRounds } from './read-rounds.js';
 import { selectTasks } from './read-tasks.js';
 
+const ME =
+  sql`json_build_object('id', member.user_id, 'isAdmin', member.is_admin, 'isDirect', chat.type = 'direct')`.as('me');
+
 /** Keeps the rows of conversations that the user is in, soonest first, and names each one's conversation. */
 const inMyChats = (query, table, user) =>
   query
@@ -24,6 +27,9 @@ export async function listMine(ctx, user) {
     .where('assigneeId', '=', user.id)
     .where((eb) => eb('done', '=', false).or('doneAt', '>', earlier(ctx.clock.now(), DAY)))
     .execute();
-  const rounds = await inMyChats(selectRounds(ctx, user), 'rounds', user).where('closed', '=', false).execute();
+  const rounds = await inMyChats(selectRounds(ctx, user), 'rounds', user)
+    .select(ME)
+    .where('closed', '=', false)
+    .execute();
   return { tasks, rounds };
 }

@@ -63,6 +63,7 @@ export const round = s.record({
   waitingCount: s.number,
   paidCount: s.number,
   myStatus: maybeString,
+  me: s.record({ id: s.string, isAdmin: s.boolean, isDirect: s.boolean }),
 });
 
 export const share = s.record({

@@ -80,6 +80,7 @@ export async function eraseDeleted(ctx) {
   const isOld = (column) => (eb) => eb.and([eb('deletedAt', '<', before), eb(column, '<>', '')]);
   const oldRounds = ctx.db.selectFrom('rounds').select('id').where(isOld('title'));
   await ctx.db.deleteFrom('roundShares').where('roundId', 'in', oldRounds).execute();
+  await ctx.db.updateTable('rounds').set({ closed: true }).where(isOld('title')).execute();
   for (const [table, column] of Object.entries({ tasks: 'title', rounds: 'title', notes: 'text' })) {
     await ctx.db
       .updateTable(table)

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { MINUTE } from '../../../../domain/durations.js';
 import { useKeptLists } from '../../repository/tasks';
 import { api } from '../client';
 import { outbox, useOutboxItems } from '../outbox';
@@ -8,6 +9,8 @@ import { queueWrite, usePendingWrites } from '../writes';
 // A list is `{module, path, id, isKept?}`. The phone's copy is `{rev, byId}`, and asks only for what follows its rev.
 const EMPTY = { rev: 0, byId: {} };
 const NONE = [];
+// Every change is announced, so opening a chat again need not spend data on asking.
+const TRUSTED_MS = 10 * MINUTE;
 
 const keyOf = ({ module, path }) => queryKey(module, path);
 
@@ -71,6 +74,7 @@ const useCopy = (list) =>
     id: list.id,
     queryFn: () => catchUp(list),
     structuralSharing: false,
+    staleTime: TRUSTED_MS,
     ...(list.isKept && { persist: false, initialData: useKeptLists.getState()[list.path], initialDataUpdatedAt: 0 }),
   });
 

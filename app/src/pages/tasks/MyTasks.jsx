@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { todayIn } from '../../../../domain/dates.js';
 import Screen from '../../components/Screen';
 import { useMyTasks } from '../../controllers/tasks/mine';
-import { useMe } from '../../repository/session';
 import TaskList from './TaskList';
 
 const MyTasks = () => {
   const { t } = useTranslation();
   const mine = useMyTasks();
-  const myId = useMe()?.id;
-  const me = useMemo(() => ({ id: myId }), [myId]);
 
   const todayOf = useMemo(() => {
     const zones = new Set([...mine.tasks, ...mine.rounds].map(({ timeZone }) => timeZone));
@@ -21,12 +18,10 @@ const MyTasks = () => {
   return (
     <Screen title={t('tasks.mine')}>
       <TaskList
-        isAcrossChats
         query={mine}
         tasks={mine.tasks}
         rounds={mine.rounds}
         todayOf={todayOf}
-        me={me}
         mayTick={() => true}
         empty={{ icon: 'checkmark-done-outline', title: t('tasks.noneMine'), message: t('tasks.noneAnywhereHint') }}
       />

@@ -14,7 +14,7 @@ const quote = (text) => (text.length > QUOTED ? `${text.slice(0, QUOTED)}…` : 
 
 /**
  * Says why a change made on the phone was refused, and keeps its text until the user decides. `keep` is a menu item
- * whose `onPress(text)` saves that text some other way.
+ * whose `onPress(text)` saves that text some other way, offered for the writes that `keep.suits`.
  */
 const RefusedChange = ({ lists, keep }) => {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ const RefusedChange = ({ lists, keep }) => {
   const { text } = writes.at(-1).payload.meta;
   const discard = () => Promise.all(writes.map(({ id }) => outbox.discard(id)));
   const items = [
-    keep && { ...keep, onPress: () => keep.onPress(text).then(discard, toastError) },
+    keep?.suits(writes[0].payload) && { ...keep, onPress: () => keep.onPress(text).then(discard, toastError) },
     { icon: 'copy-outline', label: t('tasks.copyText'), onPress: () => copyText(text) },
     {
       icon: 'refresh',

@@ -11,9 +11,9 @@ const section = (name, records) => (records.length ? [{ id: name, count: records
 
 /**
  * Open rounds, then tasks by group, then ended rounds, in one windowed list. `todayOf(record)` is the date in its
- * conversation, and `me` is the member who looks. `isAcrossChats` names each record's conversation.
+ * conversation, and `me` is the member who looks. Without `me`, each record names its own conversation.
  */
-const TaskList = ({ tasks, rounds, todayOf, me, mayTick, isAcrossChats, ...list }) => {
+const TaskList = ({ tasks, rounds, todayOf, me, mayTick, ...list }) => {
   const { t } = useTranslation();
 
   const rows = useMemo(() => {
@@ -37,8 +37,8 @@ const TaskList = ({ tasks, rounds, todayOf, me, mayTick, isAcrossChats, ...list 
         </Text>
       );
     }
-    const shared = { today: todayOf(item), where: isAcrossChats ? item.conversationTitle : undefined };
-    if (item.seriesId) return <RoundRow round={item} me={me} {...shared} />;
+    const shared = { today: todayOf(item), where: me ? undefined : item.conversationTitle };
+    if (item.seriesId) return <RoundRow round={item} me={me ?? item.me} {...shared} />;
     return <TaskRow task={item} mayTick={mayTick(item)} {...shared} />;
   };
 

@@ -9,6 +9,7 @@ import { useMembers } from '../../controllers/chat/groups';
 import { useTaskChat } from '../../controllers/tasks/chat';
 import { roundList, useRounds } from '../../controllers/tasks/rounds';
 import { taskList, useTasks } from '../../controllers/tasks/tasks';
+import { useTaskDrafts } from '../../repository/tasks';
 import AddTaskLine from './AddTaskLine';
 import RefusedChange from './RefusedChange';
 import TaskList from './TaskList';
@@ -44,6 +45,14 @@ const TasksTab = ({ chat: conversation }) => {
     [rounds.items, isMine],
   );
 
+  const retype = {
+    icon: 'create-outline',
+    label: t('common.edit'),
+    suits: ({ path }) => path.startsWith(taskList(chat.id).path),
+    onPress: async (text) =>
+      useTaskDrafts.setState((drafts) => ({ [chat.id]: [drafts[chat.id], text].filter(Boolean).join('\n') })),
+  };
+
   return (
     <View className="flex-1">
       <View className="flex-row flex-wrap items-center justify-between ps-4 pt-1">
@@ -61,7 +70,7 @@ const TasksTab = ({ chat: conversation }) => {
           onPress={() => navigation.navigate('RoundForm', { id: chat.id, roundId: 'new' })}
         />
       </View>
-      <RefusedChange lists={[taskList(chat.id), roundList(chat.id)]} />
+      <RefusedChange lists={[taskList(chat.id), roundList(chat.id)]} keep={retype} />
       <TaskList
         query={tasks}
         tasks={shownTasks}

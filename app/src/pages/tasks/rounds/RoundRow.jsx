@@ -14,11 +14,13 @@ import Progress from './Progress';
 const RoundRow = ({ round, me, today, where, className = 'pe-4 ps-1.5' }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, conversationId, title, myStatus, missingCount } = round;
+  const { id, conversationId, title, myStatus, missingCount, waitingCount } = round;
   const terms = joinParts(roundTerms(round, today), where);
   const standing = joinParts(
     missingCount > 0 && t('rounds.missing', { count: missingCount }),
-    myStatus === 'waiting' && t('rounds.mineWaiting'),
+    myStatus === 'waiting'
+      ? t('rounds.mineWaiting')
+      : waitingCount > 0 && t('rounds.toConfirm', { total: waitingCount }),
   );
 
   return (
