@@ -3,12 +3,10 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { describeTables } from '../../server/backup/tables.js';
-import { loadConfig } from '../../server/core/config.js';
-import { openContext } from '../../server/core/context.js';
 import { removeDiscardedFiles, whileFilesAreHeld } from '../../server/core/files.js';
 import { createClient } from '../support/client.js';
 import { runCommandLine, spawnServer } from '../support/command.js';
-import { createTestData, removeFolder, temporaryFolder } from '../support/data-folder.js';
+import { createTestData, removeFolder, temporaryFolder, withContextOn } from '../support/data-folder.js';
 import { jpeg } from '../support/pictures.js';
 import { startTestServer } from '../support/server.js';
 
@@ -27,11 +25,6 @@ async function contentsOf({ pool }) {
     contents[name] = (await pool.query(`SELECT t::text FROM ${name} t`)).rows.map(({ t }) => t).sort();
   }
   return contents;
-}
-
-async function withContextOn({ dataDir, env }, work) {
-  const ctx = await openContext(loadConfig({ mode: 'command', dataDir }, env));
-  return work(ctx).finally(ctx.close);
 }
 
 test('a backup of a running server restores whole, and users stay signed in', async () => {

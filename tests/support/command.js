@@ -34,6 +34,6 @@ export async function startKillableServer(data) {
       await running.stop('SIGKILL');
       running = await spawnServer(data, { port });
     },
-    stop: () => running.stop(),
+    stop: (signal) => running.stop(signal),
   };
 }

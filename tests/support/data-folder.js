@@ -56,3 +56,9 @@ export async function createTestData() {
     remove: () => Promise.all([removeFolder(dataDir), administer(`DROP DATABASE ${name} WITH (FORCE)`)]),
   };
 }
+
+/** Opens the data of a server that has stopped. */
+export async function withContextOn({ dataDir, env = {} }, work) {
+  const ctx = await openContext(loadConfig({ mode: 'command', dataDir }, env));
+  return work(ctx).finally(ctx.close);
+}

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { StartupError } from '../startup-error.js';
-import { startEmbedded } from './embedded.js';
+import { createEmbedded } from './embedded.js';
 
 const { INT8, NUMERIC, DATE } = pg.types.builtins;
 
@@ -12,10 +12,10 @@ types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 
-const WAIT_FOR_CONNECTION_MS = 60_000;
+const WAIT_FOR_CONNECTION_MS = 120_000;
 
 export async function openDatabase({ url, poolSize }, { folder, log }) {
-  const embedded = url ? undefined : await startEmbedded(folder);
+  const embedded = url ? undefined : createEmbedded(folder, log);
   const pool = new pg.Pool({
     types,
     connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS,
