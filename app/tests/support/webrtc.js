@@ -7,7 +7,7 @@ export const tracks = [];
 const makeTrack = (kind, constraints) => ({ kind, constraints, enabled: true, stop: jest.fn(), release: jest.fn() });
 
 export const mediaDevices = {
-  enumerateDevices: async () => [{ kind: 'videoinput' }, { kind: 'videoinput' }],
+  enumerateDevices: async () => [{ facing: 'front' }, { facing: 'environment' }],
   getUserMedia: async (wanted) => {
     const opened = ['audio', 'video'].filter((kind) => wanted[kind]).map((kind) => makeTrack(kind, wanted[kind]));
     tracks.push(...opened);

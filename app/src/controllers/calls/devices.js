@@ -1,5 +1,5 @@
 import { CAMERA } from '../../../../domain/calls/quality.js';
-import { closeStream, closeTrack, countCameras, openTracks, streamOf } from '../../helpers/calls/webrtc';
+import { closeStream, closeTrack, hasBackCamera, openTracks, streamOf } from '../../helpers/calls/webrtc';
 import { useCall } from '../../repository/call';
 
 /** Holds the microphone and the camera for one call. */
@@ -25,7 +25,7 @@ export const createDevices = () => {
     for (const track of opened) tracks[track.kind] = track;
     if (!tracks.video) return;
     useCall.setState({ preview: streamOf(tracks.video), facing, cameraError: null });
-    useCall.setState({ canFlip: (await countCameras()) > 1 });
+    useCall.setState({ canFlip: await hasBackCamera() });
   };
 
   return {

@@ -26,8 +26,8 @@ export const closeTrack = (track) => {
   track.release();
 };
 
-export const countCameras = async () =>
-  (await mediaDevices.enumerateDevices()).filter(({ kind }) => kind === 'videoinput').length;
+export const hasBackCamera = async () =>
+  (await mediaDevices.enumerateDevices()).some(({ facing }) => facing === 'environment');
 
 export const streamOf = (track) => new MediaStream([track]);
 

@@ -18,8 +18,8 @@ export const openTracks = async ({ audio, video }) => {
 
 export const closeTrack = (track) => track.stop();
 
-export const countCameras = async () =>
-  (await navigator.mediaDevices.enumerateDevices()).filter(({ kind }) => kind === 'videoinput').length;
+export const hasBackCamera = async () =>
+  (await navigator.mediaDevices.enumerateDevices()).some((device) => device.getCapabilities?.().facingMode?.includes('environment'));
 
 export const streamOf = (track) => new MediaStream([track]);
 
