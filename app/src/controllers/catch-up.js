@@ -32,12 +32,17 @@ const answersPing = () =>
 
 const isAllSent = () => !outbox.items().some(({ status }) => status === 'sending');
 
+/** Connects now if need be, and rejects as offline if that takes too long. */
+export const requireSocket = async () => {
+  if (!socket.isReady()) socket.wake();
+  if (!(await until(socket.isReady, (check) => socket.on('ready', check), CONNECT_MS))) throw offlineError();
+};
+
 /** Connects, fetches what was missed and sends what is waiting. */
 export const catchUp = async () => {
   // A socket that slept with the app may look alive and be dead.
   if (socket.isReady() && !(await answersPing())) socket.reset();
-  socket.wake();
-  if (!(await until(socket.isReady, (check) => socket.on('ready', check), CONNECT_MS))) throw offlineError();
+  await requireSocket();
   await Promise.all([
     Promise.allSettled([...steps].map(async (step) => step())),
     until(isAllSent, (check) => outbox.on('change', check), SEND_MS),

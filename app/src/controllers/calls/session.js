@@ -8,15 +8,13 @@ import { createLimiter } from '../../helpers/limiter';
 import { currentCall, useCall } from '../../repository/call';
 import { useConnection } from '../../repository/connection';
 import { isSavingData } from '../../repository/device-settings';
-import { socketReturns } from '../catch-up';
+import { requireSocket } from '../catch-up';
 import { socket } from '../socket';
 import { createDevices } from './devices';
 import { createMesh } from './mesh';
 import { ask, endCall, leave, SIGNAL, takeReport } from './state';
 
 const TICK_MS = 2000;
-/** A phone that has just woken to answer may still be reconnecting. */
-const CONNECT_MS = 10_000;
 const PATIENCE_MS = CALL_LIMITS.silenceSeconds * 1000;
 const RENEW_CREDENTIALS_MS = (CALL_LIMITS.credentialSeconds * 1000) / 2;
 
@@ -115,7 +113,8 @@ export const createSession = (isWanted) => {
       );
       routeSound(useCall.getState().isSpeakerOn);
       await suitSoundToCamera();
-      await socketReturns(CONNECT_MS);
+      // A phone that has just woken to answer may still be reconnecting.
+      await requireSocket();
       if (isWanted()) await sit(action);
       if (!isWanted()) return;
       stops.push(

@@ -19,7 +19,9 @@ export const openTracks = async ({ audio, video }) => {
 export const closeTrack = (track) => track.stop();
 
 export const hasBackCamera = async () =>
-  (await navigator.mediaDevices.enumerateDevices()).some((device) => device.getCapabilities?.().facingMode?.includes('environment'));
+  (await navigator.mediaDevices.enumerateDevices()).some((device) =>
+    device.getCapabilities?.().facingMode?.includes('environment'),
+  );
 
 export const streamOf = (track) => new MediaStream([track]);
 
