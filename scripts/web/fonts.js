@@ -26,11 +26,11 @@ const lettersOf = (ranges) =>
     })
     .join('');
 
-/** Every quoted word of the app's source that names an icon, in both its filled and its outlined form. */
-const iconsInUse = async () => {
+/** Every quoted word in these folders that names an icon, in both its filled and its outlined form. */
+const iconsIn = async (folders, listing) => {
   const words = new Set();
-  for (const folder of [path.join(APP, 'src'), path.join(APP, '../domain')]) {
-    for (const file of await readdir(folder, { recursive: true })) {
+  for (const folder of folders.map((name) => path.join(APP, name))) {
+    for (const file of await readdir(folder, listing)) {
       if (!/\.jsx?$/.test(file)) continue;
       const source = await readFile(path.join(folder, file), 'utf8');
       for (const [, word] of source.matchAll(/['"]([a-z-]+?)(?:-outline)?['"]/g)) words.add(word);
@@ -39,14 +39,17 @@ const iconsInUse = async () => {
   return Object.keys(GLYPHS).filter((name) => words.has(name.replace(/-outline$/, '')));
 };
 
-const writeSubset = async (name, file, letters) => {
-  const font = await fromApp('subset-font')(await readFile(fromApp.resolve(file)), letters, {
+const codeOf = (icon) => GLYPHS[icon].toString(16);
+
+/** Writes the part of a font that covers `ranges`, and gives the rule that loads it. */
+const fontFace = async (family, file, ranges, settings) => {
+  const font = await fromApp('subset-font')(await readFile(fromApp.resolve(file)), lettersOf(ranges), {
     targetFormat: 'woff2',
     noLayoutClosure: true,
   });
-  const hashed = `${name}-${createHash('md5').update(font).digest('hex')}.woff2`;
+  const hashed = `${family}-${createHash('md5').update(font).digest('hex')}.woff2`;
   await writeFile(path.join(OUTPUT, hashed), font);
-  return `src:url(${hashed})`;
+  return `@font-face{font-family:${family};${settings};src:url(${hashed});unicode-range:U+${ranges.replaceAll(' ', ',U+')}}`;
 };
 
 /** Cuts Inter and Ionicons down to what the web app shows. `allIcons` is for the development server. */
@@ -55,18 +58,19 @@ export const buildFonts = async ({ allIcons = false } = {}) => {
   await mkdir(OUTPUT, { recursive: true });
   const rules = [];
   for (const [weight, file] of Object.entries(INTER)) {
-    for (const [slice, ranges] of Object.entries(SLICES)) {
-      const source = await writeSubset(`${slice}-${weight}`, `@expo-google-fonts/inter/${file}`, lettersOf(ranges));
-      const covered = `unicode-range:U+${ranges.replaceAll(' ', ',U+')}`;
-      rules.push(`@font-face{font-family:Inter;font-weight:${weight};font-display:swap;${source};${covered}}`);
+    for (const ranges of Object.values(SLICES)) {
+      rules.push(
+        await fontFace('Inter', `@expo-google-fonts/inter/${file}`, ranges, `font-weight:${weight};font-display:swap`),
+      );
     }
   }
-  const icons = allIcons ? Object.keys(GLYPHS) : await iconsInUse();
-  const glyphs = String.fromCodePoint(...icons.map((name) => GLYPHS[name]));
-  const source = await writeSubset('icons', `${IONICONS}/Fonts/Ionicons.ttf`, glyphs);
-  rules.push(
-    `@font-face{font-family:Ionicons;font-display:block;${source}}`,
-    ...icons.map((name) => `[data-icon=${name}]:before{content:"\\${GLYPHS[name].toString(16)}"}`),
-  );
+  const icons = allIcons ? Object.keys(GLYPHS) : await iconsIn(['src', '../domain'], { recursive: true });
+  const signInIcons = await iconsIn(['src/components', 'src/pages/onboarding']);
+  for (const names of [signInIcons, icons.filter((name) => !signInIcons.includes(name))]) {
+    rules.push(
+      await fontFace('Ionicons', `${IONICONS}/Fonts/Ionicons.ttf`, names.map(codeOf).join(' '), 'font-display:block'),
+    );
+  }
+  rules.push(...icons.map((name) => `[data-icon=${name}]:before{content:"\\${codeOf(name)}"}`));
   await writeFile(path.join(OUTPUT, 'fonts.css'), rules.join('\n'));
 };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import IconButton from './IconButton';
@@ -8,6 +9,7 @@ import { useGoBack } from './use-go-back';
 const Header = ({ title, subtitle, start, onBack, actions, children }) => {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const [actionsWidth, setActionsWidth] = useState(0);
   const lead =
     start === undefined ? <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack ?? goBack} /> : start;
   // Equal sides keep the title centred until one of them needs more room.
@@ -20,7 +22,7 @@ const Header = ({ title, subtitle, start, onBack, actions, children }) => {
       {children ? (
         <View className="flex-1 flex-row items-center">{children}</View>
       ) : (
-        <View className="max-w-[60%] shrink items-center px-1">
+        <View className="shrink items-center px-1">
           <Text variant="header" role="heading" numberOfLines={1}>
             {title}
           </Text>
@@ -31,7 +33,14 @@ const Header = ({ title, subtitle, start, onBack, actions, children }) => {
           )}
         </View>
       )}
-      <View className={`${side} justify-end`}>{actions}</View>
+      <View className={`${side} justify-end`} style={!children && { minWidth: actionsWidth }}>
+        <View
+          className="flex-row items-center"
+          onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+        >
+          {actions}
+        </View>
+      </View>
     </View>
   );
 };

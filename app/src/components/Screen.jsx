@@ -1,11 +1,12 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { createContext, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Header from './Header';
 import KeyboardRoom from './KeyboardRoom';
 import OfflineBanner from './OfflineBanner';
-import ProfileButton from './ProfileButton';
+
+/** Among the tabs, what a header shows in the place of its back button. */
+export const TabStartContext = createContext();
 
 /**
  * The frame of every page. `scroll` pads and scrolls the content; `footer` stays at the foot, above the keyboard.
@@ -13,12 +14,12 @@ import ProfileButton from './ProfileButton';
  */
 const Screen = ({ header, scroll, footer, children, ...headerProps }) => {
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabStart = useContext(TabStartContext);
   return (
     <View className="flex-1 bg-surface" style={{ paddingTop: insets.top }}>
-      {header === undefined ? <Header start={isTab ? <ProfileButton /> : undefined} {...headerProps} /> : header}
+      {header === undefined ? <Header start={tabStart} {...headerProps} /> : header}
       <OfflineBanner />
-      <KeyboardRoom inset={isTab ? 0 : insets.bottom}>
+      <KeyboardRoom inset={tabStart ? 0 : insets.bottom}>
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-4 p-4">
             {children}

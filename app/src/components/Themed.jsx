@@ -1,50 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
-import { FONTS } from '../helpers/fonts';
 import { SchemeContext } from '../helpers/theme';
-import { PALETTES } from '../helpers/tokens';
-
-const mapValues = (object, change) =>
-  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value)]));
-
-const paperTheme = (base, palette) => ({
-  ...base,
-  fonts: mapValues(base.fonts, (font) => ({ ...font, ...FONTS.regular })),
-  colors: {
-    ...base.colors,
-    primary: palette.primary,
-    onPrimary: palette.onPrimary,
-    primaryContainer: palette.tint,
-    onPrimaryContainer: palette.onTint,
-    secondary: palette.primary,
-    secondaryContainer: palette.tint,
-    onSecondaryContainer: palette.onTint,
-    background: palette.surface,
-    surface: palette.surface,
-    surfaceVariant: palette.quiet,
-    onSurface: palette.heading,
-    onSurfaceVariant: palette.secondary,
-    outline: palette.idle,
-    outlineVariant: palette.hairline,
-    error: palette.error,
-    elevation: mapValues(base.colors.elevation, () => palette.surface),
-  },
-});
-
-const PAPER = { light: paperTheme(MD3LightTheme, PALETTES.light), dark: paperTheme(MD3DarkTheme, PALETTES.dark) };
 
 /** Follows the phone's light or dark setting. */
-const Themed = ({ children }) => {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return (
-    <SchemeContext value={scheme}>
-      <ThemeProvider theme={PAPER[scheme]}>
-        <StatusBar style="auto" />
-        {children}
-      </ThemeProvider>
-    </SchemeContext>
-  );
-};
+const Themed = ({ children }) => (
+  <SchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+    <StatusBar style="auto" />
+    {children}
+  </SchemeContext>
+);
 
 export default Themed;

@@ -1,8 +1,13 @@
+import i18next from 'i18next';
 import moment from 'moment';
+import 'moment/locale/fr';
 import { roundDistance } from '../../../domain/geo.js';
 import { writingOf } from '../../../domain/languages.js';
 import { formatPrice } from '../../../domain/money.js';
 import { currentLanguage, t } from './i18n';
+
+moment.locale(currentLanguage() ?? 'en');
+i18next.on('languageChanged', (language) => moment.locale(language));
 
 const daysAgo = (when) => moment().startOf('day').diff(moment(when).startOf('day'), 'days');
 const NEAR_DAYS = { '-1': 'common.tomorrow', 0: 'common.today', 1: 'common.yesterday' };

@@ -1,10 +1,9 @@
 import i18next from 'i18next';
-import moment from 'moment';
 import { initReactI18next } from 'react-i18next';
 import { writingOf } from '../../../domain/languages.js';
 import { applyWriting } from './writing';
 
-/** One download per language, with its dates. */
+/** One download per language. lazy-import.web.js knows them by the ending of their names. */
 const CATALOGUES = {
   en: () => import('./catalogues/en-words'),
   fr: () => import('./catalogues/fr-words'),
@@ -24,7 +23,6 @@ export const setLanguage = async (language) => {
     const { default: files } = await CATALOGUES[language]();
     for (const file of files.keys()) i18next.addResourceBundle(language, 'translation', files(file), true);
   }
-  moment.locale(language);
   applyWriting(language, writingOf(language).direction);
   await i18next.changeLanguage(language);
 };

@@ -1,10 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import CrashBoundary from '../components/CrashBoundary';
+import ProfileButton from '../components/ProfileButton';
+import { TabStartContext } from '../components/Screen';
 import { TABS } from './registry';
 import TabButton from './TabButton';
 
 const Tabs = createBottomTabNavigator();
+const PROFILE = <ProfileButton />;
 
 const drawTabBar = ({ state, navigation, insets }) => (
   <View
@@ -29,11 +32,13 @@ const drawTabBar = ({ state, navigation, insets }) => (
 const guardScreen = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
 
 const Home = () => (
-  <Tabs.Navigator tabBar={drawTabBar} screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
-    {TABS.map(({ name, component }) => (
-      <Tabs.Screen key={name} name={name} component={component} />
-    ))}
-  </Tabs.Navigator>
+  <TabStartContext value={PROFILE}>
+    <Tabs.Navigator tabBar={drawTabBar} screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  </TabStartContext>
 );
 
 export default Home;

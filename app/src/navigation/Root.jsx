@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import CrashBoundary from '../components/CrashBoundary';
 import DialogHost from '../components/DialogHost';
+import { lazy } from '../components/lazy';
 import Toast from '../components/Toast';
 import { useNeedsUpdate } from '../controllers/app-version';
 import { useAppLanguage } from '../controllers/language';
@@ -13,7 +14,9 @@ import Splash from '../pages/onboarding/Splash';
 import UpdateNeeded from '../pages/onboarding/UpdateNeeded';
 import { useSession } from '../repository/session';
 import Onboarding from './Onboarding';
-import SignedIn from './SignedIn';
+
+// Not in the first download, which holds only what signing in needs.
+const SignedIn = lazy(() => import('./SignedIn'));
 
 const Root = () => {
   const status = useSession((session) => session.status);
@@ -21,6 +24,7 @@ const Root = () => {
   const language = useAppLanguage();
   const needsUpdate = useNeedsUpdate();
   useEffect(watchIncomingLinks, []);
+  useEffect(() => void (status === 'signedIn' && SignedIn.preload().catch(() => {})), [status]);
 
   if (status === 'loading' || !language) return <Splash />;
   const app = status === 'signedIn' && userId ? <SignedIn key={userId} /> : <Onboarding />;

@@ -9,6 +9,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import CrashBoundary from '../components/CrashBoundary';
 import { lazy } from '../components/lazy';
+import PaperTheme from '../components/PaperTheme';
 import { forgetAddress, HAS_ADDRESS_BAR } from '../helpers/incoming-links';
 import { useWantedPath } from '../helpers/links';
 import { setOpenScreen } from '../repository/alerts';
@@ -66,21 +67,23 @@ const SignedIn = () => {
   useEffect(() => void (ready && reportScreen()));
 
   return (
-    <NavigationContainer
-      onStateChange={reportScreen}
-      ref={navigator}
-      linking={LINKING}
-      onReady={() => setReady(true)}
-      {...useNavigationLook()}
-    >
-      <CallFrame>
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          <Stack.Screen name="Home" component={Home} />
-          {SCREENS}
-        </Stack.Navigator>
-      </CallFrame>
-      <AlertBanner key={online} />
-    </NavigationContainer>
+    <PaperTheme>
+      <NavigationContainer
+        onStateChange={reportScreen}
+        ref={navigator}
+        linking={LINKING}
+        onReady={() => setReady(true)}
+        {...useNavigationLook()}
+      >
+        <CallFrame>
+          <Stack.Navigator screenOptions={STACK_OPTIONS}>
+            <Stack.Screen name="Home" component={Home} />
+            {SCREENS}
+          </Stack.Navigator>
+        </CallFrame>
+        <AlertBanner key={online} />
+      </NavigationContainer>
+    </PaperTheme>
   );
 };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DEMO_CODE } from '../../../../domain/accounts.js';
 import { countryFlag } from '../../../../domain/countries.js';
-import Avatar from '../../components/Avatar';
+import Initials from '../../components/Initials';
 import Row from '../../components/Row';
 import SectionTitle from '../../components/SectionTitle';
 import Spinner from '../../components/Spinner';
@@ -34,7 +34,7 @@ const SampleAccounts = ({ accounts }) => {
       {accounts.map(({ name, phone, country, role }) => (
         <Row
           key={phone}
-          start={<Avatar name={name} size={40} />}
+          start={<Initials name={name} size={40} />}
           title={name}
           subtitle={`${countryFlag(country)} ${t(`countries.${country}`)} · ${t(`onboarding.roles.${role}`, t('onboarding.roles.member'))}`}
           end={entering === phone ? <Spinner /> : undefined}
