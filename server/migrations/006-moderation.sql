@@ -43,3 +43,14 @@ CREATE TABLE moderation_log (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON moderation_log (created_at, id);
+
+-- The last hour's posting in every module. It outlives a deleted post, which still counts.
+CREATE TABLE postings (
+  id uuid PRIMARY KEY,
+  author_id uuid NOT NULL REFERENCES users,
+  kind text NOT NULL CHECK (kind IN ('post', 'reply')),
+  text_hash text,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON postings (author_id, kind, created_at);
+CREATE INDEX ON postings (text_hash, created_at);

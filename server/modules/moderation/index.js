@@ -1,5 +1,6 @@
 import { followAccounts } from '../accounts/lifecycle.js';
 import { reportedUsers } from './accounts.js';
+import { forgetOldPostings } from './posting.js';
 import { addRoutes } from './routes.js';
 import { registerTarget } from './targets.js';
 
@@ -8,5 +9,6 @@ export default function moderation(app, ctx) {
   followAccounts(ctx, 'reports', {
     exported: (ctx, user) => ctx.db.selectFrom('reports').selectAll().where('reporterId', '=', user.id).execute(),
   });
+  ctx.jobs.every('hour', 'old postings', forgetOldPostings);
   addRoutes(app, ctx);
 }
