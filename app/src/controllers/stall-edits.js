@@ -34,7 +34,8 @@ export const openStall = async (fields) => {
   if (currentCatalogue().stall) return;
   const { id: ownerId, country } = currentUser();
   const photoUrl = useStallDrafts.getState().setup?.photoUrl;
-  await queueEdit({ type: 'open', fields: { ...fields, id: newId(), ownerId, country } });
+  // Setup does not ask about delivery, so it must not promise any.
+  await queueEdit({ type: 'open', fields: { ...fields, id: newId(), ownerId, country, offersDelivery: false } });
   if (photoUrl) await changeStall({ photoUrl });
   await saveSetupPhoto(null);
   useStallDrafts.setState({ setup: null });

@@ -2,7 +2,7 @@ import { mergeEdits } from '../../../domain/catalogue-edits.js';
 import { ApiError } from '../helpers/api-error';
 import { useConnection } from '../repository/connection';
 import { isKeptFile, keptFileUri } from '../repository/files';
-import { keepEdit, mergeCatalogue, useSavedCatalogue } from '../repository/my-stall';
+import { compactProduct, keepEdit, useSavedCatalogue } from '../repository/my-stall';
 import { api } from './client';
 import { outbox, registerKind } from './outbox';
 import { queryClient, refresh } from './queries';
@@ -17,7 +17,16 @@ const isWaitingEdit = ({ kind, status }) => kind === EDITS && status === 'sendin
 let editsSent = 0;
 const uploadedUrls = new Map();
 
-const fetchChanges = () => api.get('/me/stall', { since: useSavedCatalogue.getState().since ?? undefined });
+/** All the products, though only those that changed are fetched, unless the two sides no longer count the same. */
+const fetchCatalogue = async () => {
+  const { since, products: saved } = useSavedCatalogue.getState();
+  const answer = await api.get('/me/stall', { since: since ?? undefined });
+  const listed = [...saved.filter(({ isUnconfirmed }) => !isUnconfirmed), ...answer.products.map(compactProduct)];
+  const products = [...new Map(listed.map((product) => [product.id, product])).values()];
+  if (products.length === answer.total) return { stall: answer.stall, since: answer.since, products };
+  const whole = await api.get('/me/stall');
+  return { stall: whole.stall, since: whole.since, products: whole.products.map(compactProduct) };
+};
 
 /** An answer that crossed an edit may or may not include it, so it is dropped. Sending the last edit asks again. */
 export const syncCatalogue = async () => {
@@ -25,8 +34,8 @@ export const syncCatalogue = async () => {
   const isSettled = () =>
     !useSavedCatalogue.getState().stall || (editsSent === sentBefore && !outbox.items().some(isWaitingEdit));
   if (!isSettled()) return null;
-  const answer = await fetchChanges();
-  if (isSettled()) mergeCatalogue(answer);
+  const answer = await fetchCatalogue();
+  if (isSettled()) useSavedCatalogue.setState(answer);
   return null;
 };
 
@@ -40,7 +49,7 @@ const REQUESTS = {
   open: ({ fields }) =>
     api.post('/stalls', fields).catch(async (error) => {
       // She opened one on another phone. What she has stocked here goes to that one.
-      if (error.code === 'stall_exists') mergeCatalogue(await fetchChanges());
+      if (error.code === 'stall_exists') useSavedCatalogue.setState(await fetchCatalogue());
       throw error;
     }),
   stall: ({ fields }) => api.patch(stallPath(), fields),

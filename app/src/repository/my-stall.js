@@ -19,19 +19,12 @@ export const useSavedCatalogue = createUserStore('my-stall', () => ({
 /** What she has typed and not yet saved: the setup form, prices by starter good, and a pasted list. */
 export const useStallDrafts = createUserStore('stall-drafts', () => ({ setup: null, prices: {}, pasted: '' }));
 
-// Without their default values, the most products that a stall may have fit well within one key.
-const compact = (product) => {
+/** Without their default values, the most products that a stall may have fit well within one key. */
+export const compactProduct = (product) => {
   const isSet = (name) => JSON.stringify(product[name]) !== JSON.stringify(PRODUCT_DEFAULTS[name]);
   const names = [...ALWAYS_KEPT, ...Object.keys(PRODUCT_DEFAULTS).filter(isSet)];
   return Object.fromEntries(names.map((name) => [name, product[name]]));
 };
-
-/** Takes in the server's answer, which holds only the products that have changed. */
-export const mergeCatalogue = ({ stall, products: changed, since }) =>
-  useSavedCatalogue.setState(({ products }) => {
-    const all = [...products.filter(({ isUnconfirmed }) => !isUnconfirmed), ...changed.map(compact)];
-    return { stall, since, products: [...new Map(all.map((product) => [product.id, product])).values()] };
-  });
 
 /** Takes in an edit that the server has accepted. Its id is kept, so that it never counts here and in the outbox too. */
 export const keepEdit = (id, edit) =>

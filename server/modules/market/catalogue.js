@@ -10,9 +10,14 @@ const OVERLAP = MINUTE;
 export async function readCatalogue(ctx, user, { since } = {}) {
   const next = earlier(ctx.clock.now(), OVERLAP);
   const stall = await findStallOf(ctx, user.id);
-  if (!stall) return { stall: null, products: [], since: next };
+  if (!stall) return { stall: null, products: [], total: 0, since: next };
   const rows = await productsOf(ctx, stall.id)
     .$if(Boolean(since), (query) => query.where('updatedAt', '>=', new Date(Date.parse(since) || 0)))
     .execute();
-  return { stall, products: rows.map(presentProduct), since: next };
+  const { total } = await ctx.db
+    .selectFrom('products')
+    .select(({ fn }) => fn.countAll().as('total'))
+    .where('stallId', '=', stall.id)
+    .executeTakeFirst();
+  return { stall, products: rows.map(presentProduct), total, since: next };
 }

@@ -44,6 +44,7 @@ export function addStallRoutes(app, ctx) {
       result: s.record({
         stall: s.nullable(ownStall),
         products: s.array(s.record({ ...shapes.productFields, isRemoved: s.boolean })),
+        total: s.number,
         since: s.dateTime,
       }),
     }),
