@@ -9,6 +9,7 @@ import { eventually } from '../support/eventually.js';
 import { openStall } from '../support/stalls.js';
 import { workbook } from '../support/workbook.js';
 import { startJourneys } from './support/index.js';
+import { keptOffline } from './support/kept-offline.js';
 
 const { server, open } = await startJourneys();
 
@@ -101,7 +102,7 @@ test('acceptance check 4, starting offline: the stocked stall goes live when the
   const phone = await open(seller, '/market', { ...AT_THE_MARKET, serviceWorkers: 'allow' });
   await phone.sees('Open a stall');
   await phone.page.waitForLoadState('networkidle');
-  await phone.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  await keptOffline(phone);
   await phone.setOffline(true);
   await phone.page.reload();
 

@@ -7,10 +7,15 @@ import Input from '../../components/Input';
 import Text from '../../components/Text';
 import { FONTS } from '../../helpers/fonts';
 
+const CHARACTERS_THAT_FIT = 9;
+
 /** A price typed in place, beside the picture and name that label it. Other props go to the input. */
 const PriceBox = ({ label, country, invalid, className, onBlur, ...input }) => {
   const [focused, setFocused] = useState(false);
   const border = focused ? 'border-primary' : 'border-field-border';
+  const { symbol } = countryPack(country);
+  // In so small a box, the digits matter more than the currency.
+  const hasRoom = symbol.length + (input.value || input.placeholder || '').length <= CHARACTERS_THAT_FIT;
   return (
     <View
       className={clsx(
@@ -19,7 +24,7 @@ const PriceBox = ({ label, country, invalid, className, onBlur, ...input }) => {
         className,
       )}
     >
-      <Text variant="meta">{countryPack(country).symbol}</Text>
+      {hasRoom && <Text variant="meta">{symbol}</Text>}
       <Input
         aria-label={label}
         aria-invalid={invalid}

@@ -13,7 +13,7 @@ const WAYS = { starter: Starter, paste: Paste, file: FromFile };
 const SELL_GROCERIES = ['grocer', 'food', 'other'];
 
 /** The three ways to stock a stall. The last two end in `onRead({entries, onSaved?})`, and share one review. */
-const Ways = ({ stall, products }) => {
+const Ways = ({ stall, products, isLive }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ways = Object.keys(WAYS).filter((way) => way !== 'starter' || SELL_GROCERIES.includes(stall.category));
@@ -28,7 +28,7 @@ const Ways = ({ stall, products }) => {
   if (read) return <Review {...read} stall={stall} products={products} onBack={() => setRead(null)} onDone={finish} />;
   const Way = WAYS[way];
   return (
-    <Screen title={t('myStall.stock.title')} subtitle={stall.name}>
+    <Screen title={t('myStall.stock.title')} subtitle={t(isLive ? 'myStall.stock.live' : 'myStall.stock.notLive')}>
       <TextTabs
         tabs={ways.map((value) => ({ value, label: t(`myStall.stock.${value}`) }))}
         value={way}

@@ -50,7 +50,11 @@ const Overview = ({ stall, products, isLive }) => {
           {...whenLive('IncomingOrders')}
         />
         <Tile icon="stats-chart-outline" label={t('myStall.summary.title')} {...whenLive('StallSummary')} />
-        <Tile icon="share-social-outline" label={t('common.share')} onPress={() => shareStall(stall, products)} />
+        <Tile
+          icon="share-social-outline"
+          label={t('common.share')}
+          onPress={() => shareStall({ stall, products, isLive })}
+        />
         <Tile icon="eye-outline" label={t('myStall.preview')} {...whenLive('Stall', { stallId: stall.id })} />
       </View>
       {!stall.isListed && <Notice tone="warning" message={t('myStall.delisted')} className="mx-4 rounded-card" />}

@@ -8,7 +8,7 @@ import { SERVER_URL } from '../../../helpers/settings';
 import { shareFile, shareText } from '../../../helpers/share';
 import { toastError } from '../../../helpers/toast';
 
-export const shareStall = (stall, catalogue) => {
+export const shareStall = ({ stall, products: catalogue, isLive }) => {
   const link = SERVER_URL + stallPagePath(stall.id);
   const products = catalogue.filter(({ isArchived }) => !isArchived);
   const hasProducts = products.length > 0;
@@ -31,7 +31,7 @@ export const shareStall = (stall, catalogue) => {
     items: [
       hasProducts && item('list', 'chatbubble-ellipses-outline', shareList),
       item('link', 'link-outline', () => shareText(link)),
-      item('poster', 'qr-code-outline', () => openLink(`${link}/poster`)),
+      isLive && item('poster', 'qr-code-outline', () => openLink(`${link}/poster`)),
       hasProducts && item('csv', 'download-outline', shareCsv),
     ],
   }).catch(toastError);
