@@ -35,6 +35,13 @@ const pathOf = (lines) =>
     })
     .join('');
 
+/** A ring that jumps from 180° to -180° would be drawn as a band right across the map. */
+function unwrap(ring) {
+  for (let index = 1; index < ring.length; index += 1) {
+    ring[index][0] -= 360 * Math.round((ring[index][0] - ring[index - 1][0]) / 360);
+  }
+}
+
 function cutTiles(zoom, atlas, waters) {
   const layers = {
     land: feature(atlas, atlas.objects.land),
@@ -42,6 +49,7 @@ function cutTiles(zoom, atlas, waters) {
     rivers: feature(waters, waters.objects.rivers),
     borders: mesh(atlas, atlas.objects.countries, (one, other) => one !== other),
   };
+  for (const { geometry } of layers.land.features) geometry.coordinates.flat().forEach(unwrap);
   const indexes = Object.entries(layers).map(([name, shapes]) => [
     name,
     new GeoJsonVt(shapes, { extent: EXTENT, buffer: 8, tolerance: 1 }),

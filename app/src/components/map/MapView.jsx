@@ -22,8 +22,8 @@ const crowds = (one, other) => Math.abs(one.x - other.x) < 110 && Math.abs(one.y
 
 /**
  * The app's one map, on bundled tiles. It fills its parent unless it has a `height`, and shows `centre` at `zoom`, or
- * else all its `markers`: `{id, lat, lng, label, icon?, selected?, onPress?}`. `line` is two pins, and `places` are more
- * names to show. With `onCentreChange`, a tap moves the centre too. Its `ref` has `moveTo(pin, zoom)`.
+ * else all its `markers`: `{id, lat, lng, label, icon?, selected?, onPress?, fromZoom?}`. `line` is two pins, and `places`
+ * are more names to show. With `onCentreChange`, a tap moves the centre too. Its `ref` has `moveTo(pin, zoom)`.
  */
 const MapView = ({ ref, height, centre, zoom = ZOOMS.town, markers = [], line, places, onCentreChange, children }) => {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ const MapView = ({ ref, height, centre, zoom = ZOOMS.town, markers = [], line, p
   const place = (pin) => toScreen(view, project(pin));
   const shown = (view ? markers : [])
     .map((marker) => ({ ...marker, at: place(marker) }))
-    .filter(({ at }) => isInView(view, at))
+    .filter(({ at, fromZoom = 0 }) => isInView(view, at) && view.zoom >= fromZoom)
     .sort((one, other) => Boolean(one.selected) - Boolean(other.selected))
     .slice(-MOST_MARKERS);
   const [from, to] = view && line ? line.map(place) : [];

@@ -73,7 +73,7 @@ const PinPicker = ({ value, country, problem, onPick, onClose }) => {
           ref={map}
           centre={start}
           zoom={value ? ZOOMS.street : ZOOMS.town}
-          markers={stalls}
+          markers={stalls.map((stall) => ({ ...stall, fromZoom: ZOOMS.town - 1 }))}
           places={places}
           onCentreChange={setPin}
         >
