@@ -93,6 +93,7 @@ test('from a haggle to a rating, through the gateway, after a decline', async ()
   await b.button('Buy at this price').waitFor();
   await b.shot('offer-countered');
   await b.tap('Buy at this price');
+  await b.sees('At the agreed price');
   await b.tap('Decline');
   await b.shot('checkout');
   await b.tap(/^Pay KSh\s200$/);
@@ -235,8 +236,8 @@ test('a product shared to a chat can be bought from there', async () => {
   const friend = await server.signIn({ name: 'Amina Hassan' });
   const chat = await makeChat(buyer, [friend], 'Flatmates');
   const [b, f] = await Promise.all([open(buyer, `/products/${tomatoes.id}`), open(friend, `/chats/${chat.id}`)]);
-  await b.tap('Share');
-  await b.tap('Send in a chat');
+  await b.button('Add to cart').waitFor();
+  await fromMenu(b, 'Send in a chat');
   await b.page.getByRole('checkbox', { name: 'Flatmates' }).click();
   await b.tap('Send');
   await f.tap('Add to cart');

@@ -8,7 +8,9 @@ import { HOUR, MINUTE } from '../../domain/durations.js';
 import { packagePath } from '../../server/core/package-path.js';
 import { describeGateway } from '../../server/modules/orders/gateway/conformance.js';
 import { gatewayOf, loadGateway, useGateway } from '../../server/modules/orders/gateway/index.js';
-import { assertRefused } from '../support/client.js';
+import { assertRefused, signIn } from '../support/client.js';
+import { startKillableServer } from '../support/command.js';
+import { createTestData } from '../support/data-folder.js';
 import { eventually } from '../support/eventually.js';
 import { alertsOf, buy, place, reread, step, stockOf, watchGateway } from '../support/orders.js';
 import { startTestServer } from '../support/server.js';
@@ -293,4 +295,27 @@ test('with no gateway, only direct payment is offered', async (t) => {
   const product = await stocked(1);
   assert.deepEqual((await buyer.get(`/checkout?productIds=${product.id}`)).stalls[0].paymentMethods, ['direct']);
   await assertRefused(place(buyer, [[product, 1]]), 400, 'method_not_offered');
+});
+
+test('after kill -9 between the charge and its record, asking the gateway repairs the order', async (t) => {
+  const data = await createTestData();
+  const doomed = await startKillableServer(data);
+  t.after(() => doomed.stop().then(data.remove));
+  const { products } = await openStall(
+    { signIn: () => signIn(doomed.url) },
+    { products: [{ title: 'Eggs', priceMinor: 1000, stock: 1 }] },
+  );
+  const payer = await signIn(doomed.url);
+  const order = await place(payer, [[products[0], 1]]);
+
+  const cutOff = assert.rejects(step(payer, order, 'pay', { standInDelayMs: 60_000 }));
+  await eventually(async () => assert.equal((await reread(payer, order)).paymentStatus, 'pending'));
+  // The stand-in's write was queued before this read.
+  await reread(payer, order);
+  await doomed.crash();
+  await cutOff;
+  assert.equal(await stockOf(payer, products[0]), 0);
+  // A second attempt would be declined, so only the first one's charge can pay it.
+  const { status, paidMinor } = await step(payer, order, 'pay', { standIn: 'decline' });
+  assert.deepEqual([status, paidMinor], ['paid', 1000]);
 });

@@ -5,6 +5,9 @@ import { queryClient, queryKey, refresh, useList, useResource } from './queries'
 const MODULE = 'orders';
 const STEP_PATHS = { recordPayment: 'record-payment' };
 
+// An order that is remembered before its page has opened must still go stale when it changes.
+queryClient.setQueryDefaults([MODULE], { meta: { modules: [MODULE] } });
+
 export const useOrder = (id) => useResource([MODULE, 'moderation'], `/orders/${id}`, { id });
 
 /** `params` are `{ as, group?, stallId?, unrated? }`. */

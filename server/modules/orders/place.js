@@ -1,8 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { later } from '../../../domain/durations.js';
 import { ORDER_LIMITS } from '../../../domain/limits/orders.js';
 import { deliveryFee, isBeyondRadius, itemsTotal } from '../../../domain/orders/totals.js';
-import { createOnce } from '../../core/database/repeat-safe.js';
-import { lockKey } from '../../core/database/transaction.js';
+import { inTransaction, lockKey } from '../../core/database/transaction.js';
 import { badField, conflict, forbidden } from '../../core/refusal.js';
 import { whoBlocks } from '../accounts/people.js';
 import { checkSupply, priceLines } from '../market/stock.js';
@@ -96,10 +96,19 @@ async function insertOrder(ctx, user, id, request) {
   return { ...order, ...parties };
 }
 
-export async function placeOrder(ctx, user, request) {
-  let placed;
-  const id = await createOnce(ctx, { table: 'orders', id: request.id, by: { buyerId: user.id } }, async (ctx, id) => {
-    placed = await insertOrder(ctx, user, id, request);
-  });
-  return placed ?? selectOrders(ctx).where('id', '=', id).executeTakeFirst();
+/**
+ * Most orders are one insert, and need no transaction. A repeat of the client's id is looked for only once something
+ * has failed, as that insert will have at the latest.
+ */
+export async function placeOrder(ctx, user, { id = randomUUID(), ...request }) {
+  const insert = (ctx) => insertOrder(ctx, user, id, request);
+  const writesMore = request.paymentMethod === 'direct' || request.offerId || request.saveAddress;
+  try {
+    return await (writesMore ? inTransaction(ctx, insert) : insert(ctx));
+  } catch (error) {
+    const first = await selectOrders(ctx).where('id', '=', id).executeTakeFirst();
+    if (!first) throw error;
+    if (first.buyerId !== user.id) throw conflict('id_taken');
+    return first;
+  }
 }

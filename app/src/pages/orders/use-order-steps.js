@@ -42,6 +42,7 @@ export const useOrderSteps = (order, role) => {
   const buttons = FORWARD_STEPS.filter(may).map((step) => ({
     title: titleOf(step),
     loading: isPending && variables.step === step,
+    ...(role === 'buyer' && order.status === 'accepted' && { variant: 'tint' }),
     onPress: () => start(step),
   }));
   return { buttons, may };

@@ -39,7 +39,7 @@ const CheckoutForm = ({ stall, lines, offerId, terms, place }) => {
   };
   const form = useCheckoutForm(stall, terms.addresses, ({ addressId, ...values }) => {
     const goods = offerId ? { offerId } : { items: lines.map(({ productId, qty }) => ({ productId, qty })) };
-    const saveAddress = values.saveAddress || Boolean(addressId);
+    const saveAddress = values.fulfilment === 'delivery' && (values.saveAddress || Boolean(addressId));
     const request = { ...values, ...goods, saveAddress, expectedTotalMinor: totalFor(values.fulfilment) };
     place.mutate({ request, standIn: standIn.fields }, { onSuccess });
   });

@@ -85,6 +85,7 @@ const DeliveryAddress = ({ form, stall, addresses }) => {
               small
               variant="text"
               title={t('checkout.removePin')}
+              className="-my-3 -ms-4 self-start"
               onPress={() => form.setFieldValue('pin', null)}
             />
           )}

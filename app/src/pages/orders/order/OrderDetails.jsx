@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { orderNumber, sideOf } from '../../../../../domain/orders/steps.js';
+import { isOpen, orderNumber, sideOf } from '../../../../../domain/orders/steps.js';
 import Button from '../../../components/Button';
 import { openMenu } from '../../../components/dialogs';
 import IconButton from '../../../components/IconButton';
@@ -27,6 +27,13 @@ const OrderDetails = ({ order, firstSheet }) => {
   const [sheet, setSheet] = useState(firstSheet === 'rate' && !order.stars ? firstSheet : null);
   const { main, second, menu, may, standInChoice } = useOrderActions(order, role, setSheet);
   const sheetProps = (name) => ({ order, role, visible: sheet === name, onClose: () => setSheet(null) });
+  // A buyer who is waiting looks for the progress first, and a seller for what to pack.
+  const isFollowing = role === 'buyer' && isOpen(order);
+  const progress = (
+    <Section title={t('orders.progress')}>
+      <Timeline order={order} />
+    </Section>
+  );
 
   return (
     <Screen
@@ -56,14 +63,13 @@ const OrderDetails = ({ order, firstSheet }) => {
           <ReviewOf sourceId={order.id} />
         </Section>
       )}
+      {isFollowing && progress}
       <Section title={t('orders.items')}>
         <OrderBill order={order} />
         {Boolean(order.note) && <Notice icon="chatbox-ellipses-outline" message={order.note} />}
       </Section>
-      {role !== 'moderator' && <Destination order={order} role={role} />}
-      <Section title={t('orders.progress')}>
-        <Timeline order={order} />
-      </Section>
+      {role !== 'moderator' && order.status !== 'cancelled' && <Destination order={order} role={role} />}
+      {!isFollowing && progress}
       {may('cancel') && <CancelSheet {...sheetProps('cancel')} />}
       {may('adjust') && sheet === 'adjust' && <AdjustSheet {...sheetProps('adjust')} />}
       {may('report') && <ProblemSheet {...sheetProps('report')} />}
