@@ -51,12 +51,10 @@ export function openDirectChat(ctx, user, peerId, { id, timeZone, firstAlert, is
   const pairKey = [user.id, peerId].sort().join(' ');
 
   return inTransaction(ctx, async (ctx) => {
-    await lockKey(ctx, pairKey);
-    const existing = await ctx.db
-      .selectFrom('conversations')
-      .select(['id', 'lastSeq'])
-      .where('pairKey', '=', pairKey)
-      .executeTakeFirst();
+    const find = () =>
+      ctx.db.selectFrom('conversations').select(['id', 'lastSeq']).where('pairKey', '=', pairKey).executeTakeFirst();
+    // Only making the chat needs the lock.
+    const existing = (await find()) ?? (await lockKey(ctx, pairKey).then(find));
     if (existing?.lastSeq === 0 && firstAlert) {
       await ctx.db.updateTable('conversations').set({ firstAlert }).where('id', '=', existing.id).execute();
     }

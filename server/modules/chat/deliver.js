@@ -13,7 +13,8 @@ const readersOf = ({ members }, { seq }) =>
 export async function deliverNew(ctx, stored) {
   const rosters = await Promise.all(stored.map(({ row, membersRev }) => rosterOf(ctx, row.conversationId, membersRev)));
   const readers = stored.map(({ row }, at) => readersOf(rosters[at], row));
-  const decide = await loadDecider(ctx, [...new Set(readers.flat())]);
+  const mayAlert = stored.some(({ row }) => !row.details?.isSilent);
+  const decide = mayAlert && (await loadDecider(ctx, [...new Set(readers.flat())]));
 
   stored.forEach(({ row, except }, at) => {
     const message = presentMessage(row, rosters[at]);

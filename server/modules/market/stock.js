@@ -62,11 +62,12 @@ async function moveStock(ctx, products, differenceOf) {
     const ranLowAt = isLowOnStock({ ...product, stock }) ? (hasRunLow ? now : product.ranLowAt) : null;
     return { id: product.id, stock, ran_low_at: ranLowAt };
   });
-  await sql`
+  const { rows } = await sql`
     UPDATE products SET stock = move.stock, ran_low_at = move.ran_low_at, updated_at = ${now}
     FROM jsonb_to_recordset(${JSON.stringify(moves)}::jsonb) AS move (id uuid, stock integer, ran_low_at timestamptz)
-    WHERE products.id = move.id`.execute(ctx.db);
-  await announceProducts(ctx, await findStall(ctx, products[0].stallId));
+    WHERE products.id = move.id
+    RETURNING (SELECT owner_id FROM stalls WHERE stalls.id = products.stall_id)`.execute(ctx.db);
+  await announceProducts(ctx, rows[0]);
 }
 
 /** Takes every line of one stall, or refuses and takes none. Returns the lines that were counted: release only those. */
@@ -74,7 +75,8 @@ export const holdStock = (ctx, lines) =>
   inTransaction(ctx, async (ctx) => {
     const quantities = quantitiesOf(lines);
     const counted = await lockCounted(ctx, quantities);
-    const uncounted = await selectProducts(ctx, quantities).where('stock', 'is', null).execute();
+    const areAllCounted = counted.length === quantities.size;
+    const uncounted = areAllCounted ? [] : await selectProducts(ctx, quantities).where('stock', 'is', null).execute();
     for (const product of [...counted, ...uncounted]) checkSupply(product, quantities.get(product.id));
     await moveStock(ctx, counted, ({ id }) => -quantities.get(id));
     return counted.map(({ id }) => ({ productId: id, qty: quantities.get(id) }));

@@ -2,6 +2,7 @@ import { formatPrice } from '../../../domain/money.js';
 import { mayTake, orderNumber, sideOf } from '../../../domain/orders/steps.js';
 import { isModerator } from '../../core/identity.js';
 import { conflict } from '../../core/refusal.js';
+import { orderLink } from './alerts.js';
 import { cancelOrder } from './cancel.js';
 import { announceOrder, lockOrder, requireSide } from './record.js';
 
@@ -24,7 +25,7 @@ export const caseOf = ({ id, buyerId, sellerId, stall, items, totalMinor, curren
   preview: {
     title: `#${orderNumber(id)} · ${stall.name} · ${formatPrice(totalMinor, { currency, language: 'en' })}`,
     text: items.map(({ qty, title }) => `${qty} × ${title}`).join(', '),
-    link: `/orders/${id}`,
+    link: orderLink(id),
   },
 });
 

@@ -1,10 +1,11 @@
 import { announceChange } from '../../core/socket/hub.js';
 import { addStallRating } from '../market/stars.js';
+import { orderLink } from './alerts.js';
 import { lockOrder, saveOrder } from './record.js';
 
 export const ratedOrders = {
   module: 'market',
-  linkTo: ({ sourceId }) => `/orders/${sourceId}`,
+  linkTo: ({ sourceId }) => orderLink(sourceId),
 
   async find(ctx, id) {
     const order = await lockOrder(ctx, id);

@@ -6,7 +6,7 @@ import { inTransaction } from '../../core/database/transaction.js';
 import { badField } from '../../core/refusal.js';
 import { logModeration } from '../moderation/log.js';
 import { markAlertsRead } from '../notifications/inbox.js';
-import { alertSide } from './alerts.js';
+import { alertSide, clearAlerts } from './alerts.js';
 import { cancelOrder } from './cancel.js';
 import { roleIn } from './disputes.js';
 import { holdItems, releaseItems } from './holds.js';
@@ -87,5 +87,6 @@ export const takeStep = (ctx, user, id, step, { id: requestId, ...body }) =>
     if (requestId && order.timeline.some((event) => event.requestId === requestId && event.by === by)) return order;
     requireStep(ctx, step, order, by);
     await markAlertsRead(ctx, [user.id], `/orders/${id}`);
+    await clearAlerts(ctx, user, order);
     return STEPS[step](ctx, order, body, { by, requestId }, user);
   });
