@@ -231,7 +231,7 @@ test('a seller reduces and then cancels an order; the buyer is refunded, reports
   await b.sees('A moderator is looking into this order.');
 });
 
-test('a product shared to a chat can be bought from there', async () => {
+test('a product shared to a chat can be bought from there, with a payment that is answered late', async () => {
   const { buyer, tomatoes } = await market();
   const friend = await server.signIn({ name: 'Amina Hassan' });
   const chat = await makeChat(buyer, [friend], 'Flatmates');
@@ -242,5 +242,10 @@ test('a product shared to a chat can be bought from there', async () => {
   await b.tap('Send');
   await f.tap('Add to cart');
   await f.tap(/in cart/i);
-  await f.button(/^Check out · KSh\s120$/).waitFor();
+  await f.tap(/^Check out · KSh\s120$/);
+  await f.tap('Answer late');
+  await f.tap(/^Pay /);
+  await f.sees('Payment pending');
+  await f.shot('order-pending');
+  await f.sees('Paid');
 });

@@ -9,7 +9,7 @@ import Review from './Review';
 import StarCounts from './StarCounts';
 
 /** The reviews of a stall, product or provider, for inside a page that scrolls. */
-const Reviews = ({ targetType, targetId, className = 'p-4' }) => {
+const Reviews = ({ targetType, targetId, className = '' }) => {
   const { t } = useTranslation();
   const reviews = useReviews(targetType, targetId);
   return (

@@ -22,7 +22,8 @@ const OfferCard = ({ data: offer }) => {
   const now = useServerTime();
   const answer = useAnswerOffer(offer.id);
   const { id, stallId, buyerId } = offer;
-  const steps = offerStepsFor(offer, sideOf(offer, useMe().id), now);
+  const side = sideOf(offer, useMe().id);
+  const steps = offerStepsFor(offer, side, now);
   const isBuyers = offer.authorId === buyerId;
   const status = offerStatusAt(offer, now);
   const state = status === 'open' && isBuyers ? 'agreed' : status;
@@ -59,6 +60,14 @@ const OfferCard = ({ data: offer }) => {
         </View>
       )}
       {button('withdraw', { variant: 'quiet' })}
+      {Boolean(offer.orderId) && side === 'buyer' && (
+        <Button
+          small
+          variant="quiet"
+          title={t('orders.view')}
+          onPress={() => navigation.navigate('Order', { id: offer.orderId })}
+        />
+      )}
     </DealCard>
   );
 };

@@ -10,7 +10,7 @@ import { useOffer } from '../../../controllers/offers';
 import CheckoutForm from './CheckoutForm';
 
 /** Checks out one stall's part of the cart or, with `offerId`, an offer at its agreed prices. */
-const Checkout = ({ route }) => {
+const Checkout = ({ route, navigation }) => {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { stallId, offerId } = route.params;
@@ -22,8 +22,8 @@ const Checkout = ({ route }) => {
   const place = usePlaceOrder();
 
   const frame = (content) => <Screen title={t('checkout.title')}>{content}</Screen>;
-  const deadEnd = (message) =>
-    frame(<EmptyState icon="cart-outline" message={message} action={{ title: t('common.back'), onPress: goBack }} />);
+  const deadEnd = (message, action = { title: t('common.back'), onPress: goBack }) =>
+    frame(<EmptyState icon="cart-outline" message={message} action={action} />);
 
   if (place.isPlaced) {
     return frame(
@@ -34,7 +34,13 @@ const Checkout = ({ route }) => {
   }
   if (offerId && !offer.data) return frame(<Resource query={offer} />);
   if (offerId && offer.data.status !== 'open' && !place.isPending) {
-    return deadEnd(t(offer.data.status === 'expired' ? 'errors.offer_expired' : 'errors.offer_not_open'));
+    const { status, orderId: id } = offer.data;
+    if (id)
+      return deadEnd(t('errors.offer_used'), {
+        title: t('orders.view'),
+        onPress: () => navigation.replace('Order', { id }),
+      });
+    return deadEnd(t(status === 'expired' ? 'errors.offer_expired' : 'errors.offer_not_open'));
   }
   if (lines.length === 0) return deadEnd(t('cart.empty'));
   if (!terms.data) return frame(<Resource query={terms} />);
