@@ -13,7 +13,7 @@ export const localClock = (moment, country) => {
 };
 
 /** `hours` is `{days, opens, closes}`. Closing at or before the opening time means closing on the next day. */
-export const isWithinHours = ({ days, opens, closes }, { weekday, minute }) => {
+const isWithinHours = ({ days, opens, closes }, { weekday, minute }) => {
   if (opens < closes) return days.includes(weekday) && minute >= opens && minute < closes;
   return minute >= opens ? days.includes(weekday) : minute < closes && days.includes(weekday - 1 || 7);
 };
