@@ -1,16 +1,20 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 import { SECOND } from '../../domain/durations.js';
 import { CALL_LIMITS } from '../../domain/limits/calls.js';
 import { startCoturn } from '../../scripts/services/coturn.js';
 import { requirePrograms } from '../../scripts/setup/programs.js';
+import { packagePath } from '../../server/core/package-path.js';
 import { relayOf } from '../../server/modules/calls/relay/index.js';
 import { eventually } from '../support/eventually.js';
 import { ALLOWED, isSounding, joinCellular, openDevices, receives, watchMedia } from './support/calls.js';
 import { makeChat, write } from './support/chat.js';
 import { startJourneys } from './support/index.js';
 
+// This file also runs by itself, without the set-up that `npm test` does.
 await requirePrograms(['chromium', 'coturn']);
+if (!existsSync(packagePath('web/index.html'))) await import('../../scripts/setup.js');
 const env = {};
 const { server, open } = await startJourneys({ env });
 

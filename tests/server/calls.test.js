@@ -151,6 +151,15 @@ test('in a group, whoever has blocked the caller is not rung, and removal ends a
   assert.deepEqual(devices[3].reports(), []);
 });
 
+test('in a large announcement group only an admin starts a call, which rings nobody and can be joined', async () => {
+  const { users, chat, devices } = await scene(CALL_LIMITS.groupSizeToRing + 1);
+  await users[0].patch(`/conversations/${chat.id}`, { isAnnounceOnly: true });
+  await assertRefused(devices[1].start(chat), 403, 'calls_for_admins');
+  const { id: callId } = (await devices[0].start(chat)).report;
+  assert.equal((await devices[1].ask('sync')).report, undefined);
+  assert.equal((await devices[1].ask('join', { callId })).report.people.length, 2);
+});
+
 test('signals from outside, for an ended call, or past a limit are refused', async () => {
   const { users, chat, devices, callId } = await talking();
   const outsider = await callDevice(await server.signIn());
