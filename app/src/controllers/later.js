@@ -1,7 +1,7 @@
-// Like startup.js, for what sign-in and the chat list can do without. It loads once someone is signed in.
-// Import this file only with `import()`: the web build gives no chunk of its own to one that pages also import.
+// Modules that work with no screen open: outbox kinds, socket listeners, `onSession` hooks. They load after sign-in.
 import './alert-feed';
 import './calls/listen';
+import './chat/engine';
 import './reminders';
 import './stall-sync';
 import './writes';

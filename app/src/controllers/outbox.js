@@ -32,7 +32,7 @@ export const outbox = {
   discard: whileSignedIn('discard'),
 };
 
-/** Items of a kind wait until it is registered, so register it from a file that `startup.js` or `later.js` loads. */
+/** Items of a kind wait until it is registered, so register it from a file that `later.js` loads. */
 export const registerKind = (name, kind) => {
   kinds.set(name, kind);
   current?.wake();

@@ -13,7 +13,6 @@ import { watchConnection } from './connection';
 import { refresh, refreshAll } from './query-client';
 import { expireSession, onSession, restoreSession } from './session';
 import { socket } from './socket';
-import './startup';
 
 let starting;
 

@@ -20,6 +20,7 @@ const Messages = ({ chat, covered, timeline, openSheet }) => {
   const log = useMessages(chat.id);
   const composer = useRef();
   const [atLatest, setAtLatest] = useState(true);
+  const [hasAnswered, setHasAnswered] = useState(false);
   const foreground = useConnection((connection) => connection.foreground);
   const inView = useIsFocused() && !covered;
   const isReading = inView && foreground && atLatest;
@@ -37,6 +38,10 @@ const Messages = ({ chat, covered, timeline, openSheet }) => {
     };
   }, [inView]);
 
+  const showSent = () => {
+    setHasAnswered(true);
+    timeline.current.showLatest();
+  };
   const showMenu = useLatest((message) => openMessageMenu(message, { chat, composer: composer.current, openSheet }));
   const showPhoto = useLatest((message) => openSheet(ChatPhotos, { chat, messages: log.messages, first: message }));
   const actions = useMemo(
@@ -52,7 +57,14 @@ const Messages = ({ chat, covered, timeline, openSheet }) => {
 
   return (
     <>
-      <Timeline ref={timeline} chat={chat} log={log} actions={actions} onAtLatest={setAtLatest} />
+      <Timeline
+        ref={timeline}
+        chat={chat}
+        log={log}
+        unreadId={hasAnswered ? null : log.firstUnreadId}
+        actions={actions}
+        onAtLatest={setAtLatest}
+      />
       {log.failedCount > 1 && (
         <Notice
           tone="warning"
@@ -62,13 +74,7 @@ const Messages = ({ chat, covered, timeline, openSheet }) => {
           end={<Button small variant="text" title={t('chat.retryAll')} onPress={() => retryAll(chat.id)} />}
         />
       )}
-      <Foot
-        ref={composer}
-        chat={chat}
-        messages={log.messages}
-        openSheet={openSheet}
-        onSend={() => timeline.current.showLatest()}
-      />
+      <Foot ref={composer} chat={chat} messages={log.messages} openSheet={openSheet} onSend={showSent} />
     </>
   );
 };

@@ -8,7 +8,6 @@ import IconButton from '../../../components/IconButton';
 import Spinner from '../../../components/Spinner';
 import { chatTitle } from '../../../controllers/chat/wording';
 import { useOnline } from '../../../repository/connection';
-import { isOwnMessage } from './author';
 import Divider from './Divider';
 import MessageRow from './MessageRow';
 import { useOpeningSeq } from './use-opening-seq';
@@ -18,7 +17,7 @@ const idOf = (message) => message.id;
 const HOLD_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 const PADDING = { paddingVertical: 8 };
 
-const Timeline = ({ ref, chat, log, actions, onAtLatest }) => {
+const Timeline = ({ ref, chat, log, unreadId, actions, onAtLatest }) => {
   const { t } = useTranslation();
   const online = useOnline();
   const openAt = useOpeningSeq(chat);
@@ -39,8 +38,6 @@ const Timeline = ({ ref, chat, log, actions, onAtLatest }) => {
     );
   }
 
-  // Answering says that they have been read.
-  const unreadId = isOwnMessage(log.messages[0]) ? null : log.firstUnreadId;
   const older = online ? (
     <Spinner className="p-4" animating={log.isLoadingOlder} />
   ) : (

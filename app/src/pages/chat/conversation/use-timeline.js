@@ -5,7 +5,7 @@ import { toastError } from '../../../helpers/toast';
 export const [MIDDLE, TOP] = [0.5, 0.9];
 
 const NEWER_ROWS = 40;
-const AWAY_OFFSET = 240;
+const AWAY_OFFSET = 120;
 const HIGHLIGHT_MS = 1600;
 const SETTLE_MS = 60;
 
