@@ -30,6 +30,13 @@ export const bearing = (from, to) => {
 /** One of eight directions, worded as `geo.compass.<point>`. */
 export const compassPoint = (from, to) => COMPASS_POINTS[Math.round(bearing(from, to) / 45) % 8];
 
+/** The way as the crow flies, since we know no roads. */
+export const directions = (from, to) => ({
+  distanceKm: distanceKm(from, to),
+  bearing: bearing(from, to),
+  compassPoint: compassPoint(from, to),
+});
+
 /** The nearest point of a grid of about 1 km, which is all that others learn of a farm's or a provider's pin. */
 export const snapToGrid = ({ lat, lng }) => {
   const snap = (degrees) => Math.round(degrees * GRID_STEPS_PER_DEGREE) / GRID_STEPS_PER_DEGREE + 0;

@@ -17,6 +17,7 @@ export const MARKET_LIMITS = {
   priceListBytes: 1024 * 1024,
   fileBytes: 5 * 1024 * 1024,
   pastedLength: 100_000,
+  frameMakersPerArtist: 10,
   promotionDays: 7,
   filesRead: { name: 'catalogue-files', points: 60, seconds: 3600 },
 };

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { badField } from './refusal.js';
-import { dateTime, id } from './schema.js';
+import { dateTime, id, integer } from './schema.js';
 import { compileForJson } from './validation.js';
 
 /** Returns a reader of cursors whose values match `schemas`, in order. It gives nothing for no cursor. */
@@ -41,4 +41,12 @@ export async function pageByTime(query, { cursor, limit }, { table, column = 'cr
     .limit(limit + 1)
     .execute();
   return toPage(rows, limit, (row) => [row[column], row.id]);
+}
+
+const readOffset = cursorReader(integer(0, 1_000_000));
+
+/** Pages by position, since a distance makes a poor key. `fetch` gets the `{offset, limit}` of the rows wanted. */
+export async function pageByOffset({ cursor, limit }, fetch) {
+  const [offset] = readOffset(cursor) ?? [0];
+  return toPage(await fetch({ offset, limit: limit + 1 }), limit, () => [offset + limit]);
 }

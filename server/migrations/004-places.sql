@@ -11,3 +11,13 @@ CREATE TABLE places (
 );
 
 CREATE INDEX places_by_position ON places (lat, lng);
+
+CREATE TABLE wifi_zones (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Its country, cluster and name, folded: what makes a row of a later import the same zone.
+  key text NOT NULL UNIQUE,
+  name text NOT NULL,
+  cluster_name text NOT NULL,
+  lat double precision NOT NULL,
+  lng double precision NOT NULL
+);

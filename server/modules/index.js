@@ -1,6 +1,7 @@
 import accounts from './accounts/index.js';
 import calls from './calls/index.js';
 import chat from './chat/index.js';
+import farms from './farms/index.js';
 import market from './market/index.js';
 import media from './media/index.js';
 import moderation from './moderation/index.js';
@@ -8,6 +9,7 @@ import notifications from './notifications/index.js';
 import orders from './orders/index.js';
 import places from './places/index.js';
 import ratings from './ratings/index.js';
+import services from './services/index.js';
 import tasks from './tasks/index.js';
 
 // A module imports only those before it.
@@ -23,4 +25,6 @@ export const MODULES = [
   calls,
   market,
   orders,
+  services,
+  farms,
 ];

@@ -12,7 +12,8 @@ after(server.stop);
 const grocer = await server.signIn({ name: 'Njeri' });
 
 const namesAt = async (url) => (await grocer.get(url)).items.map(({ name }) => name);
-const addFarm = (farmer, fields) => farmer.post('/farms', { name: 'Farm', lat: -1, lng: 37, produce: ['Maize'], ...fields });
+const addFarm = (farmer, fields) =>
+  farmer.post('/farms', { name: 'Farm', lat: -1, lng: 37, produce: ['Maize'], ...fields });
 const openStall = async (name, category) => {
   const owner = await server.signIn();
   return { ...owner, stall: await owner.post('/stalls', { name, category, lat: -1.3, lng: 36.8 }) };
@@ -43,7 +44,10 @@ test('nothing that others are told changes as a farm’s pin moves within its sq
   const { id } = await addFarm(farmer, { promoted: true });
   await addFarm(farmer, { name: 'Neighbour', lat: -1.001, lng: 37.001 });
   const views = [];
-  for (const pin of [{ lat: -1.0049, lng: 37.0049 }, { lat: -0.9951, lng: 36.9951 }]) {
+  for (const pin of [
+    { lat: -1.0049, lng: 37.0049 },
+    { lat: -0.9951, lng: 36.9951 },
+  ]) {
     const { lat, lng } = await farmer.patch(`/farms/${id}`, pin);
     assert.deepEqual({ lat, lng }, pin);
     const paths = ['lat=-1.0049&lng=37.0049', 'lat=-0.9&lng=36.9'].flatMap((from) => [
@@ -89,7 +93,11 @@ test('a farmer’s first alert of a buyer belongs to Farms, and later ones to Ch
 });
 
 test('an artist links only frame makers, and either side unlinks', async () => {
-  const [artist, framer, shop] = [await openStall('Studio', 'artist'), await openStall('Frames', 'frame_maker'), await openStall('Shop', 'grocer')];
+  const [artist, framer, shop] = [
+    await openStall('Studio', 'artist'),
+    await openStall('Frames', 'frame_maker'),
+    await openStall('Shop', 'grocer'),
+  ];
   const pathOf = (from, to) => `/stalls/${from.stall.id}/frame-makers/${to.stall.id}`;
   const link = pathOf(artist, framer);
   const linked = async () => (await grocer.get(`/stalls/${artist.stall.id}`)).linkedFrameMakerIds;
@@ -116,10 +124,18 @@ async function importZones(text) {
 }
 
 test('imported zones are listed by distance with their cluster, and importing again moves them', async () => {
-  await importZones('Zones 2027\r\n\r\nMarché;Zone;Latitude;Longitude\r\nToi;Gate;-1,5;36,8\r\nGikomba;Gate;-1,28;36,84\r\n');
+  await importZones(
+    'Zones 2027\r\n\r\nMarché;Zone;Latitude;Longitude\r\nToi;Gate;-1,5;36,8\r\nGikomba;Gate;-1,28;36,84\r\n',
+  );
   assert.equal(await importZones('name,cluster,lat,lng\nGate,Toi,-1.301,36.8\n'), 'Wi-Fi zones imported: 1.');
   const { items } = await grocer.get('/wifi-zones?lat=-1.3&lng=36.8');
-  assert.deepEqual(items.map(({ clusterName, lat }) => [clusterName, lat]), [['Toi', -1.301], ['Gikomba', -1.28]]);
+  assert.deepEqual(
+    items.map(({ clusterName, lat }) => [clusterName, lat]),
+    [
+      ['Toi', -1.301],
+      ['Gikomba', -1.28],
+    ],
+  );
   assert.equal((await grocer.get('/wifi-zones?lat=-1.3&lng=36.8&withinKm=0.5')).items.length, 1);
 
   await assert.rejects(importZones('name,lat,lng\nGood,-1.3,36.7\nBad,north,36.7\n'), /Line 3: .*not a latitude/);

@@ -86,7 +86,8 @@ test('only its provider changes a service, and only they see its exact pin', asy
 
   const [listed] = (await customer.get(`/services?category=beauty&${here}`)).items;
   const [onPage] = (await customer.get(`/providers/${provider.id}`)).services;
-  for (const { lat, lng } of [listed, onPage, await customer.get(path)]) assert.deepEqual({ lat, lng }, snapToGrid(pin));
+  for (const { lat, lng } of [listed, onPage, await customer.get(path)])
+    assert.deepEqual({ lat, lng }, snapToGrid(pin));
   assert.equal(listed.distanceKm, distanceKm(NAIROBI, snapToGrid(pin)));
 
   await provider.delete(path);
@@ -112,8 +113,13 @@ test('nobody but its owner and a platform moderator can read a credential', asyn
   const [url] = (await sendCredential(provider)).credentialUrls;
   await book(customer, provider.service);
   for (const path of [url, `${url}?size=thumb`]) {
-    const answers = await Promise.all([provider, moderator, customer, server.visitor].map((who) => who.request('GET', path)));
-    assert.deepEqual(answers.map(({ ok }) => ok), [true, true, false, false]);
+    const answers = await Promise.all(
+      [provider, moderator, customer, server.visitor].map((who) => who.request('GET', path)),
+    );
+    assert.deepEqual(
+      answers.map(({ ok }) => ok),
+      [true, true, false, false],
+    );
   }
   assert.ok(!JSON.stringify(await customer.get(`/providers/${provider.id}`)).includes(url));
   await assertRefused(customer.post('/provider/credentials', { credentialUrls: [url] }), 400, 'media_not_yours');
@@ -127,8 +133,12 @@ test('a booking is a live card in the direct chat, goes step by step, and is rat
   const { id, conversationId } = await book(customer, provider.service, request);
   await book(customer, provider.service, request);
   const step = (user, name) => user.post(`/bookings/${id}/${name}`, {});
-  const cards = async () => (await provider.get(`/conversations/${conversationId}/messages`)).items.map(({ card }) => card.data);
-  assert.deepEqual((await cards()).map(({ status, note }) => [status, note]), [['requested', 'The tap drips']]);
+  const cards = async () =>
+    (await provider.get(`/conversations/${conversationId}/messages`)).items.map(({ card }) => card.data);
+  assert.deepEqual(
+    (await cards()).map(({ status, note }) => [status, note]),
+    [['requested', 'The tap drips']],
+  );
   assert.deepEqual(await alertsOf(provider), ['booking_request']);
 
   await assertRefused(step(moderator, 'cancel'), 404, 'booking_not_found');
@@ -147,7 +157,10 @@ test('a booking is a live card in the direct chat, goes step by step, and is rat
   await assertRefused(customer.post('/ratings', { sourceId: id, stars: 1 }), 409, 'already_rated');
   const { ratingAvg, ratingCount } = await customer.get(`/providers/${provider.id}`);
   assert.deepEqual([ratingAvg, ratingCount], [4, 1]);
-  assert.deepEqual((await cards()).map(({ status, stars }) => [status, stars]), [['completed', 4]]);
+  assert.deepEqual(
+    (await cards()).map(({ status, stars }) => [status, stars]),
+    [['completed', 4]],
+  );
   assert.equal((await provider.get('/bookings?as=provider&open=false')).items[0].id, id);
 });
 

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { countryPack } from '../../../domain/countries.js';
 import { countryOfPhone } from '../../../domain/phone.js';
 import { STALL_DEFAULTS } from '../../../domain/stalls.js';
@@ -50,6 +51,7 @@ async function columnsOf(ctx, user, before, { hours, ...changes }) {
   }
   return {
     ...changes,
+    ...(after.category !== 'artist' && { linkedFrameMakerIds: [] }),
     name: after.name.trim(),
     searchText: searchTextOf(`${after.name} ${after.landmark}`),
     ...(hours !== undefined && {
@@ -89,6 +91,15 @@ export const updateStall = (ctx, user, id, changes) =>
     return setStallColumns(ctx, stall, await columnsOf(ctx, user, stall, changes));
   });
 
+export const linking = (frameMakerId) => sql`linked_frame_maker_ids @> ARRAY[${frameMakerId}::uuid]`;
+
+const leaveGalleries = (ctx, { id }) =>
+  ctx.db
+    .updateTable('stalls')
+    .set({ linkedFrameMakerIds: sql`array_remove(linked_frame_maker_ids, ${id}::uuid)` })
+    .where(linking(id))
+    .execute();
+
 export async function setStallColumns(ctx, stall, columns) {
   const row = await ctx.db
     .updateTable('stalls')
@@ -96,6 +107,8 @@ export async function setStallColumns(ctx, stall, columns) {
     .where('id', '=', stall.id)
     .returningAll()
     .executeTakeFirst();
+  if (stall.category === 'frame_maker' && (row.category !== stall.category || row.isRemoved))
+    await leaveGalleries(ctx, row);
   await announceStall(ctx, stall);
   return presentStall(row);
 }

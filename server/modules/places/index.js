@@ -3,8 +3,10 @@ import { PLACE_LIMITS } from '../../../domain/limits/places.js';
 import { defineCommand } from '../../core/commands.js';
 import { badField } from '../../core/refusal.js';
 import * as s from '../../core/schema.js';
+import { addDirectionsRoute, registerDestination } from './directions.js';
 import { findNearby, findPlaces } from './find.js';
 import { importPlaces } from './import.js';
+import { addWifiZoneRoute, getWifiZone, importWifiZones } from './wifi-zones.js';
 
 const places = s.pageOf(
   s.record({
@@ -21,6 +23,10 @@ const places = s.pageOf(
 
 export default function placesModule(app, ctx) {
   defineCommand(ctx, 'import places', importPlaces);
+  defineCommand(ctx, 'import wifi-zones', importWifiZones);
+  registerDestination(ctx, 'wifi_zone', getWifiZone);
+  addWifiZoneRoute(app, ctx);
+  addDirectionsRoute(app, ctx);
 
   app.get(
     '/places',

@@ -17,7 +17,8 @@ export const withinKm = { type: 'number', minimum: 0.1, maximum: 2000 };
 /** `{country, pin?, centre}`. The `centre` orders a list: the pin, or else the country's main city. */
 export function readWhereabouts(user, { lat, lng, withinKm, country = user.country }) {
   const hasPin = lat !== undefined && lng !== undefined;
-  if (!hasPin && (lat ?? lng ?? withinKm) !== undefined) throw badField(lat === undefined ? 'lat' : 'lng', 'pin_needed');
+  if (!hasPin && (lat ?? lng ?? withinKm) !== undefined)
+    throw badField(lat === undefined ? 'lat' : 'lng', 'pin_needed');
   const pin = hasPin ? { lat, lng } : undefined;
   if (!pin && !country) throw badField('country', 'place_needs_country');
   return { country, pin, centre: pin ?? countryPack(country).centre };

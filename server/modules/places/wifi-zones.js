@@ -44,7 +44,10 @@ function listWifiZones(ctx, user, query) {
       .selectFrom('wifiZones')
       .selectAll()
       // The cosine of the angle between the two pins, which falls as the distance grows.
-      .orderBy(sql`sind(lat) * sind(${centre.lat}) + cosd(lat) * cosd(${centre.lat}) * cosd(lng - ${centre.lng})`, 'desc')
+      .orderBy(
+        sql`sind(lat) * sind(${centre.lat}) + cosd(lat) * cosd(${centre.lat}) * cosd(lng - ${centre.lng})`,
+        'desc',
+      )
       .orderBy('id')
       .offset(offset)
       .limit(limit)

@@ -9,7 +9,8 @@ const bookingsOf = (ctx, { id }) => selectBookings(ctx).where((eb) => eb.or({ cu
 
 async function stopTrading(ctx, user) {
   const open = bookingsOf(ctx, user).where('status', 'in', OPEN_BOOKING_STATUSES).orderBy('id').forNoKeyUpdate();
-  for (const booking of await open.execute()) await setStatus(ctx, booking, 'cancelled', bookingSideOf(booking, user.id));
+  for (const booking of await open.execute())
+    await setStatus(ctx, booking, 'cancelled', bookingSideOf(booking, user.id));
   await servicesOf(ctx, user.id).set({ isListed: false }).execute();
 }
 

@@ -28,7 +28,8 @@ async function columnsOf(ctx, user, before, { promoted, ...changes }) {
 async function checkRoom(ctx, user) {
   const own = ctx.db.selectFrom('services').select('id').where('providerId', '=', user.id);
   const limit = SERVICE_LIMITS.servicesPerProvider;
-  if ((await own.where('isArchived', '=', false).execute()).length >= limit) throw conflict('too_many_services', { limit });
+  if ((await own.where('isArchived', '=', false).execute()).length >= limit)
+    throw conflict('too_many_services', { limit });
 }
 
 export async function addService(ctx, user, { id, ...fields }) {

@@ -42,7 +42,11 @@ export async function changeProvider(ctx, userId, changes) {
     .returningAll()
     .executeTakeFirst();
   if (!provider) return;
-  await ctx.db.updateTable('services').set({ standing: standingOf(provider) }).where('providerId', '=', userId).execute();
+  await ctx.db
+    .updateTable('services')
+    .set({ standing: standingOf(provider) })
+    .where('providerId', '=', userId)
+    .execute();
   await announceChange(ctx, [userId], 'services');
 }
 

@@ -79,12 +79,18 @@ export function addBookingRoutes(app, ctx) {
     { serviceId: s.id, scheduledAt: s.dateTime },
     { id: s.id, note: s.text(SERVICE_LIMITS.noteLength) },
   );
-  app.post('/bookings', write('Request a service', request, booking), ({ user, body }) => requestBooking(ctx, user, body));
+  app.post('/bookings', write('Request a service', request, booking), ({ user, body }) =>
+    requestBooking(ctx, user, body),
+  );
 
   const as = { ...s.oneOf(['customer', 'provider']), default: 'customer' };
   app.get(
     '/bookings',
-    s.route({ summary: 'My bookings', query: s.object({}, { as, open: s.boolean, ...s.paging }), result: s.pageOf(booking) }),
+    s.route({
+      summary: 'My bookings',
+      query: s.object({}, { as, open: s.boolean, ...s.paging }),
+      result: s.pageOf(booking),
+    }),
     ({ user, query }) => listBookings(ctx, user, query),
   );
 

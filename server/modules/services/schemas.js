@@ -6,7 +6,12 @@ import { person } from '../accounts/schemas.js';
 
 export const category = s.oneOf(SERVICE_CATEGORIES);
 
-export const essentials = { title: s.filledText(SERVICE_LIMITS.titleLength), category, lat: s.latitude, lng: s.longitude };
+export const essentials = {
+  title: s.filledText(SERVICE_LIMITS.titleLength),
+  category,
+  lat: s.latitude,
+  lng: s.longitude,
+};
 
 export const options = {
   description: s.text(SERVICE_LIMITS.descriptionLength),

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
+import { pageByOffset } from '../../../core/paging.js';
 import { presentProduct } from '../present.js';
 import { findMatching, matchesRow } from './matching.js';
 import { toSearchQuery } from './query.js';
-import { isOnSale, pageByOffset, pageOfIds, presentNear, stallsIn } from './scope.js';
+import { isOnSale, pageOfIds, presentNear, stallsIn } from './scope.js';
 
 export const productsIn = (ctx, scope) =>
   stallsIn(ctx, scope).innerJoin('products', 'products.stallId', 'stalls.id').select('products.id').where(isOnSale);

@@ -1,13 +1,9 @@
 import { sql } from 'kysely';
 import { distanceKm, toCartesian } from '../../../../domain/geo.js';
 import { localClock } from '../../../../domain/opening-hours.js';
-import { cursorReader, toPage } from '../../../core/paging.js';
-import * as s from '../../../core/schema.js';
 import { presentStall } from '../present.js';
 
 // A scope is what the buyer chose: `{country, category?, openNow?, pin?, sort}`.
-
-const readOffset = cursorReader(s.integer(0, 1_000_000));
 
 /** `isOpenNow` of domain/opening-hours.js, as SQL. */
 const isOpenAt = ({ weekday, minute }) => sql`stalls.is_open AND CASE
@@ -59,9 +55,3 @@ export function pageOfIds(query, { pin, sort }, { offset = 0, limit, within = sq
 }
 
 export const presentNear = (row, pin) => ({ ...presentStall(row), ...(pin && { distanceKm: distanceKm(pin, row) }) });
-
-/** Pages by position, since a distance makes a poor key. `fetch` gets the `{offset, limit}` of the rows wanted. */
-export async function pageByOffset({ cursor, limit }, fetch) {
-  const [offset] = readOffset(cursor) ?? [0];
-  return toPage(await fetch({ offset, limit: limit + 1 }), limit, () => [offset + limit]);
-}

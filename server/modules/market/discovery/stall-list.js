@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { pageByOffset } from '../../../core/paging.js';
 import { findMatching } from './matching.js';
 import { toSearchQuery } from './query.js';
-import { isOnSale, pageByOffset, pageOfIds, presentNear, stallsIn } from './scope.js';
+import { isOnSale, pageOfIds, presentNear, stallsIn } from './scope.js';
 
 const GOODS_SHOWN = 3;
 
