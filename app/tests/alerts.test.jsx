@@ -24,6 +24,7 @@ import { setDeviceSettings } from '../src/repository/device-settings';
 const isAndroid = Platform.OS === 'android';
 const pass = (ms = 200) => act(() => jest.advanceTimersByTimeAsync(ms));
 const displayed = () => notifee.displayNotification.mock.calls.map(([notification]) => notification);
+const inHours = (hours) => new Date(Date.now() + hours * HOUR).toISOString();
 const permit = (authorizationStatus) => notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
 
 const message = (fields) => ({
@@ -134,14 +135,20 @@ test('settings changed offline hold at once, and reach the server in order', asy
   expect(written).toEqual(['/notification-prefs/chat', '/notification-prefs/market', '/notification-mutes/group']);
 });
 
+test('a message makes no banner over the chat list, nor if it is from before signing in on this phone', async () => {
+  await showAlerts([message({ sentAt: inHours(0) })]);
+  setOpenScreen('/market');
+  await showAlerts([message({ sentAt: inHours(-1) })]);
+  expect(useAlertStage.getState().banner).toBeNull();
+  await showAlerts([message({ sentAt: inHours(0) })]);
+  expect(useAlertStage.getState().banner).toMatchObject({ body: 'Habari' });
+});
+
 test('messages fetched late are not replayed if Chat was off when they were sent', async () => {
   setAppState('background');
-  const settings = withModuleChanges(DEFAULT_SETTINGS, 'chat', { onSince: '2027-03-05T12:00:00Z' });
+  const settings = withModuleChanges(DEFAULT_SETTINGS, 'chat', { onSince: inHours(2) });
   server.push({ type: 'notification.settings', settings });
-  await showAlerts([
-    message({ sentAt: '2027-03-05T11:59:00Z' }),
-    message({ sentAt: '2027-03-05T12:01:00Z', body: 'After' }),
-  ]);
+  await showAlerts([message({ sentAt: inHours(1) }), message({ sentAt: inHours(3), body: 'After' })]);
   expect(displayed()).toMatchObject([{ body: 'After' }]);
 });
 

@@ -55,6 +55,7 @@ test('N1: a direct message, a muted group and an order with Market off make one 
   const [direct, group] = [await makeChat(otieno, [seller]), await makeChat(otieno, [seller], 'Gikomba traders')];
   await seller.put('/notification-prefs/market', { enabled: false });
   const phone = await openWatched(open, seller, '/');
+  await caughtUp(phone);
   await phone.text('Gikomba traders').click({ delay: 700 });
   await phone.tap('Mute or unmute');
   await phone.shot('notifications-mute');

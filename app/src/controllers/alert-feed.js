@@ -34,7 +34,7 @@ const fetchMissed = async () => {
   };
   const { now, settings, items = [], readLinks = [] } = await socket.request(request, 'notification.synced');
   if (settings) useSavedSettings.setState({ settings });
-  useAlertMemory.setState({ syncedAt: now });
+  useAlertMemory.setState(({ startedAt }) => ({ syncedAt: now, startedAt: startedAt ?? now }));
   isCaughtUp = true;
   readLinks.forEach(clearAlerts);
   await show(items);

@@ -20,6 +20,7 @@ const IDS_PER_LINK = 20;
 /** More places than this with news, in one module and at one moment, become one summary. */
 const SHOWN_APART = 3;
 const LONGEST_TEXT = 200;
+const CHAT_LIST = '/';
 
 const groupBy = (items, field) => {
   const groups = new Map();
@@ -91,7 +92,7 @@ const collapse = (settings, module, alerts) => {
   }
   const tag = `summary/${module}`;
   byLink.forEach(([link, group]) => addWaiting(link, tag, group));
-  const link = alerts.some(({ inboxId }) => inboxId) ? `/notifications?module=${module}` : '/';
+  const link = alerts.some(({ inboxId }) => inboxId) ? `/notifications?module=${module}` : CHAT_LIST;
   const title = t(`notifications.modules.${module}`);
   const body = t('notifications.missed', { count: alerts.length });
   return [{ tag, module, link, title, body, sound: moduleSettings(settings, module).sound }];
@@ -102,6 +103,16 @@ export const markInboxRead = (body) =>
   queueWrite({ module: 'notifications', path: '/notifications/read', body, patient: true }).catch(() => {});
 
 const markRead = (ids) => ids.length && markInboxRead({ ids });
+
+/** A chat message is no news if the list in front shows it, if it is from before signing in here, or was silenced. */
+const isOldNews = (alert) => {
+  if (!alert.sentAt) return false;
+  const sentAt = new Date(alert.sentAt);
+  const { startedAt } = useAlertMemory.getState();
+  if (isOpen(CHAT_LIST) || !startedAt || sentAt < new Date(startedAt)) return true;
+  // Only the settings that the server has were in force when it was sent.
+  return wasSilenced(useSavedSettings.getState().settings, alert, sentAt);
+};
 
 /**
  * Alerts the user to `{id, module, kind, link, title, body, muteId?, mentioned?, sentAt?, ringing?}`, once for each id and
@@ -121,14 +132,11 @@ export const showAlerts = async (alerts) => {
   const now = new Date();
   const { handedOver } = useReminders.getState();
   const isShownBySystem = ({ id }) => handedOver[id] <= now.getTime();
-  // Only the settings that the server has were in force when a message was sent.
-  const saved = useSavedSettings.getState().settings;
-  const isReplay = (alert) => saved && alert.sentAt && wasSilenced(saved, alert, new Date(alert.sentAt));
   const due = unseen.filter(
     (alert) =>
       !onScreen.includes(alert) &&
       !isShownBySystem(alert) &&
-      !isReplay(alert) &&
+      !isOldNews(alert) &&
       decideAlert(settings, alert, now).alert,
   );
   const collapsed = groupBy(due, 'module').flatMap(([module, group]) => collapse(settings, module, group));

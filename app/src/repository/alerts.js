@@ -6,13 +6,15 @@ export const useSavedSettings = createUserStore('notification-settings', () => (
 
 /**
  * `seenIds` were shown already. `waiting` holds, by link, `{tag, count, inboxIds}` for what is shown and not yet read.
- * `syncedAt` is the server's time at the last catch-up, which may repeat the inbox items in `deliveredIds`.
+ * `syncedAt` is the server's time at the last catch-up, which may repeat the inbox items in `deliveredIds`, and
+ * `startedAt` its time at the first.
  */
 export const useAlertMemory = createUserStore('alerts', () => ({
   seenIds: [],
   deliveredIds: [],
   waiting: {},
   syncedAt: null,
+  startedAt: null,
 }));
 
 /** `sets` holds each module's reminders. `handedOver` holds, by id, the time of those that the system will show. */
