@@ -25,11 +25,14 @@ const exportApp = () => {
   if (status !== 0) process.exit(status ?? 1);
 };
 
-/** See app/src/helpers/lazy-import.web.js. */
-const deferSharedChunk = async () => {
+const finishPage = async () => {
   const page = path.join(STAGING, 'index.html');
-  const script = /<script src="([^"]*__common-[^"]*)"[^>]*><\/script>/;
-  await writeFile(page, (await readFile(page, 'utf8')).replace(script, '<meta name="shared-chunk" content="$1" />'));
+  const html = (await readFile(page, 'utf8'))
+    // The page names its own files as the development server has them, at the root.
+    .replace(/(href|src)="\/(?!app\/)/g, '$1="/app/')
+    // See app/src/helpers/lazy-import.web.js.
+    .replace(/<script src="([^"]*__common-[^"]*)"[^>]*><\/script>/, '<meta name="shared-chunk" content="$1" />');
+  await writeFile(page, html);
 };
 
 const precompress = async () => {
@@ -46,7 +49,7 @@ const precompress = async () => {
 
 await buildFonts();
 exportApp();
-await deferSharedChunk();
+await finishPage();
 await buildServiceWorker(STAGING);
 if (!quick) await precompress();
 // Swapped in last, so that a failed build leaves the one before it in place.

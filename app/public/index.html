@@ -9,9 +9,9 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#0C3F44" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="/app/icon.png" />
-    <link rel="manifest" href="/app/manifest.json" />
-    <link rel="stylesheet" href="/app/fonts/fonts.css" />
+    <link rel="icon" href="/icon.png" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="stylesheet" href="/fonts/fonts.css" />
     <style>
       html,
       body,
@@ -49,7 +49,7 @@
   </head>
   <body>
     <div id="root">
-      <div id="splash"><img src="/app/icon.png" width="144" height="144" alt="" /></div>
+      <div id="splash"><img src="/icon.png" width="144" height="144" alt="" /></div>
     </div>
   </body>
 </html>

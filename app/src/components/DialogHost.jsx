@@ -3,20 +3,21 @@ import { View } from 'react-native';
 import Button from './Button';
 import { answerDialog, useDialog } from './dialogs';
 import Icon from './Icon';
+import { useIsTopLayer } from './layers';
 import Row from './Row';
-import Sheet from './Sheet';
+import SheetFrame from './SheetFrame';
 import Text from './Text';
 
-const DialogHost = () => {
+const DialogHost = ({ layer }) => {
   const { t } = useTranslation();
   const dialog = useDialog((state) => state.dialog);
-  if (!dialog) return null;
+  if (!useIsTopLayer(layer) || !dialog) return null;
   const dismiss = () => answerDialog();
 
   if (dialog.Component) return <dialog.Component onAnswer={answerDialog} />;
   if (dialog.items) {
     return (
-      <Sheet flush title={dialog.title} onClose={dismiss}>
+      <SheetFrame flush title={dialog.title} onClose={dismiss}>
         {dialog.top}
         {dialog.items.map((item) => (
           <Row
@@ -29,11 +30,11 @@ const DialogHost = () => {
             onPress={() => answerDialog(item)}
           />
         ))}
-      </Sheet>
+      </SheetFrame>
     );
   }
   return (
-    <Sheet title={dialog.title} onClose={dismiss}>
+    <SheetFrame title={dialog.title} onClose={dismiss}>
       {Boolean(dialog.message) && (
         <Text variant="title" color="body">
           {dialog.message}
@@ -47,7 +48,7 @@ const DialogHost = () => {
         />
         <Button title={dialog.cancel ?? t('common.cancel')} variant="quiet" onPress={dismiss} />
       </View>
-    </Sheet>
+    </SheetFrame>
   );
 };
 

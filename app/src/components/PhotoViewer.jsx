@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from './IconButton';
+import ModalLayer from './ModalLayer';
 import Picture from './Picture';
 import Text from './Text';
 import Zoomable from './Zoomable';
@@ -64,6 +65,7 @@ const PhotoViewer = ({ photos, index = 0, isPrivate, actions, onClose }) => {
           </View>
         )}
       </View>
+      <ModalLayer />
     </Modal>
   );
 };

@@ -1,2 +1,2 @@
 /** The page's splash has already fetched it. */
-export const LOGO = { uri: '/app/icon.png' };
+export const LOGO = { uri: document.querySelector('link[rel=icon]').href };
