@@ -11,6 +11,7 @@ import App from '../App';
 import { beginSession, endSession } from '../src/controllers/session';
 import { openPath } from '../src/helpers/links';
 
+jest.mock('react-native-get-location', () => ({ getCurrentPosition: jest.fn() }));
 jest.mock('expo-contacts', () => ({
   Contact: { getAllDetails: jest.fn() },
   ContactField: jest.requireActual('../node_modules/expo-contacts/src/types/Contact.props').ContactField,
