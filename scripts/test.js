@@ -42,6 +42,15 @@ const PARTS = {
     return nodeTests('server', { env: { TEST_DATABASE_URL: postgres.url } }).finally(postgres.stop);
   },
   cluster: () => nodeTests('cluster', { concurrency: 1 }),
+  async tarball() {
+    await requirePrograms(['chromium']);
+    await buildWebApp();
+    return node(['--test', '--test-reporter=spec', 'tests/package/tarball.test.js']);
+  },
+  async 'git-install'() {
+    await requirePrograms(['chromium']);
+    return node(['--test', '--test-reporter=spec', 'tests/package/git-url.test.js']);
+  },
   native: () => node(['scripts/check-native.js']),
 };
 

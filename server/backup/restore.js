@@ -17,7 +17,7 @@ import { columnList, describeTables, withTransaction } from './tables.js';
 const { escapeIdentifier: quoted } = pg;
 const BYTES_PER_INSERT = 1024 * 1024;
 
-async function* entriesOf(file) {
+export async function* entriesOf(file) {
   const archive = tar.extract();
   // A failure reaches the reader below, through the archive.
   pipeline(createReadStream(file), createGunzip(), archive).catch(() => {});

@@ -14,8 +14,11 @@ export const runCommandLine = (args, env) =>
   });
 
 /** Starts `demo` or `serve` in a process of its own, which a test can kill. */
-export async function spawnServer({ dataDir, env }, { args = ['demo', '--empty'], port = 0, command = COMMAND } = {}) {
-  const server = await startProcess(process.execPath, [command, ...args, '--port', port, '--data', dataDir], {
+export async function spawnServer(
+  { dataDir, env },
+  { args = ['demo', '--empty'], port = 0, command = [process.execPath, COMMAND] } = {},
+) {
+  const server = await startProcess(command[0], [...command.slice(1), ...args, '--port', port, '--data', dataDir], {
     env: { ...process.env, HOST: '127.0.0.1', ...env },
     isReady: (output) => READY.test(output),
   });

@@ -42,10 +42,10 @@ async function administer(statement) {
 }
 
 /** An empty data folder and database: the embedded one, or a new one on the server at TEST_DATABASE_URL. */
-export async function createTestData() {
+export async function createTestData({ isBlank } = {}) {
   const dataDir = await temporaryFolder();
   if (!POSTGRES_URL) {
-    await cp(await migratedTemplate(), dataDir, { recursive: true });
+    if (!isBlank) await cp(await migratedTemplate(), dataDir, { recursive: true });
     return { dataDir, env: {}, remove: () => removeFolder(dataDir) };
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;

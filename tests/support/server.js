@@ -1,3 +1,4 @@
+import { restore } from '../../server/backup/restore.js';
 import { runCommand } from '../../server/core/commands.js';
 import { loadConfig } from '../../server/core/config.js';
 import { seedDemo } from '../../server/demo/index.js';
@@ -21,10 +22,12 @@ function createTestClock() {
 
 /**
  * Starts a real server in this process, on data of its own. `samples` adds the demo's sample data, and `env` holds
- * settings such as `RATE_LIMITS: 'off'`. Deadlines pass only when the test calls `sweep`.
+ * settings such as `RATE_LIMITS: 'off'`, and `backup` is a file to start from.
+ * Deadlines pass only when the test calls `sweep`.
  */
-export async function startTestServer({ samples = false, env = {}, mode = 'demo' } = {}) {
-  const data = await createTestData();
+export async function startTestServer({ samples = false, env = {}, mode = 'demo', backup } = {}) {
+  const data = await createTestData({ isBlank: Boolean(backup) });
+  if (backup) await restore(loadConfig({ mode: 'command', dataDir: data.dataDir }, data.env), backup);
   const clock = createTestClock();
   const start = (port) =>
     startServer(

@@ -19,8 +19,8 @@ const SMALL_PHONE = {
  * A real demo server and a browser for one file of journeys; `options` are `startTestServer`'s. After each test its
  * phones are closed, and it fails if a page threw or contacted anyone but our server.
  */
-export async function startJourneys(options) {
-  const [server, browser] = await Promise.all([startTestServer(options), launchBrowser()]);
+export async function startJourneys({ start = startTestServer, ...options } = {}) {
+  const [server, browser] = await Promise.all([start(options), launchBrowser()]);
   const faults = [];
   // Printed at once, since a test that then times out would report only the wait.
   const noteFault = (fault) => faults.push(fault) && console.error(fault);
