@@ -61,3 +61,15 @@ export const foldForSearch = (text) =>
 /** Equal for texts that look the same. Accents and emoji stay, since they change the meaning. */
 export const foldForSpam = (text) =>
   text.replace(IGNORABLE, '').replace(/ـ/g, '').normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+
+/** A text in order, as `{text}` parts. Those that `hashtags` would find also have their `tag`. */
+export const splitHashtags = (text) => {
+  const parts = [];
+  let rest = 0;
+  for (const { 0: written, 1: tag, index } of text.matchAll(LINK_OR_TAG)) {
+    if (!tag || !LETTER.test(tag)) continue;
+    parts.push({ text: text.slice(rest, index) }, { text: written, tag });
+    rest = index + written.length;
+  }
+  return [...parts, { text: text.slice(rest) }].filter((part) => part.text);
+};

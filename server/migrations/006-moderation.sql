@@ -15,6 +15,7 @@ CREATE TABLE moderation_items (
 );
 CREATE UNIQUE INDEX ON moderation_items (target_type, target_id, kind) WHERE status = 'open';
 CREATE INDEX ON moderation_items (target_id);
+CREATE INDEX ON moderation_items (scope_id) WHERE status = 'open';
 CREATE INDEX ON moderation_items (created_at, id) WHERE status = 'open';
 
 CREATE TABLE reports (
@@ -39,10 +40,14 @@ CREATE TABLE moderation_log (
   target_type text NOT NULL,
   target_id uuid NOT NULL,
   scope_id uuid,
+  author_id uuid REFERENCES users,
   reason text NOT NULL,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON moderation_log (created_at, id);
+CREATE INDEX ON moderation_log (scope_id, created_at, id);
+
+CREATE INDEX ON users (id) WHERE 'moderator' = ANY (roles);
 
 -- The last hour's posting in every module. It outlives a deleted post, which still counts.
 CREATE TABLE postings (

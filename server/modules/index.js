@@ -1,7 +1,9 @@
 import accounts from './accounts/index.js';
 import calls from './calls/index.js';
 import chat from './chat/index.js';
+import communities from './communities/index.js';
 import farms from './farms/index.js';
+import feed from './feed/index.js';
 import market from './market/index.js';
 import media from './media/index.js';
 import moderation from './moderation/index.js';
@@ -26,5 +28,7 @@ export const MODULES = [
   market,
   orders,
   services,
+  communities,
   farms,
+  feed,
 ];

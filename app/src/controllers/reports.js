@@ -1,4 +1,8 @@
 import { api } from './client';
-import { useAction } from './queries';
+import { useAction, useList } from './queries';
 
-export const useReport = () => useAction('moderation', (report) => api.post('/reports', report));
+// A third report hides its target, so the list that it was made from is fetched again too.
+export const useReport = () =>
+  useAction(['moderation', 'feed', 'communities'], (report) => api.post('/reports', report));
+
+export const useMyReports = () => useList('moderation', '/reports');

@@ -1,14 +1,23 @@
 import { inTransaction } from '../../core/database/transaction.js';
 import { forbidden } from '../../core/refusal.js';
 import { setBlocked } from '../accounts/lifecycle.js';
-import { findUserBy } from '../accounts/users.js';
+import { findUserBy, getUser } from '../accounts/users.js';
 import { logModeration } from './log.js';
 
 export const blockAccount = (ctx, userId, isBlocked, { judge, reason }) =>
   inTransaction(ctx, async (ctx) => {
     if (userId === judge.id) throw forbidden('own_case');
     const action = isBlocked ? 'block' : 'unblock';
-    await logModeration(ctx, { actorId: judge.id, action, targetType: 'user', targetId: userId, reason });
+    if ((await getUser(ctx, userId)).isBlocked !== isBlocked) {
+      await logModeration(ctx, {
+        actorId: judge.id,
+        action,
+        targetType: 'user',
+        targetId: userId,
+        authorId: userId,
+        reason,
+      });
+    }
     return setBlocked(ctx, userId, isBlocked);
   });
 

@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { inTransaction, lockKey } from '../../core/database/transaction.js';
+import { lockKey } from '../../core/database/transaction.js';
 import { pageByTime } from '../../core/paging.js';
-import { conflict, forbidden, notFound } from '../../core/refusal.js';
-import { announceChange } from '../../core/socket/hub.js';
 import { personOf } from '../accounts/users.js';
-import { logModeration } from './log.js';
-import { judgeFilter, targetOfType } from './targets.js';
+import { findMedia } from '../media/store.js';
+import { announceToJudges, judgeFilter } from './targets.js';
 
 const NOTES_SHOWN = 10;
+
+/** Makes reports, verdicts and edits of one thing take turns. */
+export const lockCase = (ctx, targetId) => lockKey(ctx, `case ${targetId}`);
 
 /**
  * Puts a case in the queue, or returns the item that is already open for it. `kind` is `report` or `approval`.
  * An approval shows the latest text. A report keeps the first, so that an edit cannot hide what was reported.
  */
-export function queueCase(ctx, { kind, targetType, targetId, authorId, partyIds = [], scopeId, preview }) {
-  return ctx.db
+export async function queueCase(ctx, { kind, targetType, targetId, authorId, partyIds = [], scopeId, preview }) {
+  const item = await ctx.db
     .insertInto('moderationItems')
     .values({
       id: randomUUID(),
@@ -35,23 +36,43 @@ export function queueCase(ctx, { kind, targetType, targetId, authorId, partyIds 
     )
     .returningAll()
     .executeTakeFirst();
+  await announceToJudges(ctx, item);
+  return item;
+}
+
+async function withdraw(ctx, which) {
+  const items = await ctx.db
+    .updateTable('moderationItems')
+    .set({ status: 'withdrawn', preview: {}, decidedAt: ctx.clock.now() })
+    .where((eb) => eb.and({ kind: 'approval', status: 'open' }))
+    .where(which)
+    .returningAll()
+    .execute();
+  for (const item of items) await announceToJudges(ctx, item);
 }
 
 /** Takes a request for approval out of the queue, as when its author deletes the thing. */
-export const withdrawApproval = (ctx, targetType, targetId) =>
-  ctx.db
-    .updateTable('moderationItems')
-    .set({ status: 'withdrawn', preview: {}, decidedAt: ctx.clock.now() })
-    .where((eb) => eb.and({ targetType, targetId, kind: 'approval', status: 'open' }))
-    .execute();
+export const withdrawApproval = (ctx, targetType, targetId) => withdraw(ctx, (eb) => eb.and({ targetType, targetId }));
 
-export async function requireJudge(ctx, user) {
-  const mayJudge = await judgeFilter(ctx, user);
-  if (!mayJudge) throw forbidden('moderators_only');
-  return mayJudge;
+/** An open report keeps its copy of the content, or deleting the account would destroy the evidence. */
+export async function forgetCasesOf(ctx, user) {
+  const isTheirs = sql`party_ids[1] = ${user.id}`;
+  await withdraw(ctx, isTheirs);
+  await ctx.db
+    .updateTable('moderationItems')
+    .set({ preview: {} })
+    .where(isTheirs)
+    .where('status', '!=', 'open')
+    .execute();
 }
 
-export async function listQueue(ctx, user, paging) {
+// A picture is shown in place and anything else is opened, so the app must know which each file is.
+async function describeFile(ctx, url) {
+  const media = url.startsWith('/media/') ? await findMedia(ctx, url.split('/').at(-1)) : undefined;
+  return { url, kind: media?.kind ?? 'picture', type: media?.contentType };
+}
+
+export async function listQueue(ctx, user, { scopeId, ...paging }) {
   const items = ctx.db
     .selectFrom('moderationItems')
     .selectAll()
@@ -63,53 +84,12 @@ export async function listQueue(ctx, user, paging) {
       ) shown)`.as('reports'),
     ])
     .where('status', '=', 'open')
-    .where(await requireJudge(ctx, user))
+    .where(await judgeFilter(ctx, user))
+    .$if(Boolean(scopeId), (query) => query.where('scopeId', '=', scopeId))
     .where(sql`${user.id} <> ALL (party_ids)`);
-  return pageByTime(items, paging, { table: 'moderationItems', order: 'asc' });
+  const page = await pageByTime(items, paging, { table: 'moderationItems', order: 'asc' });
+  for (const item of page.items) {
+    item.files = await Promise.all((item.preview.fileUrls ?? []).map((url) => describeFile(ctx, url)));
+  }
+  return page;
 }
-
-async function settleReports(ctx, item, isUpheld, verdict) {
-  const target = targetOfType(ctx, item.targetType);
-  if (isUpheld) await target.uphold(ctx, item.targetId, verdict);
-  else if (item.isHidden) await target.setHidden(ctx, item.targetId, false);
-  const reports = await ctx.db
-    .updateTable('reports')
-    .set({ status: isUpheld ? 'upheld' : 'dismissed' })
-    .where('itemId', '=', item.id)
-    .returning('reporterId')
-    .execute();
-  const reporterIds = reports.map(({ reporterId }) => reporterId);
-  await announceChange(ctx, reporterIds, 'moderation', item.id);
-}
-
-/** `action` is `approve` or `reject`. Approving a report upholds it. */
-export const judgeItem = (ctx, judge, id, { action, reason = '' }) =>
-  inTransaction(ctx, async (ctx) => {
-    const visible = ctx.db
-      .selectFrom('moderationItems')
-      .selectAll()
-      .where('id', '=', id)
-      .where(await requireJudge(ctx, judge));
-    const seen = await visible.executeTakeFirst();
-    if (!seen) throw notFound();
-    if (seen.partyIds.includes(judge.id)) throw forbidden('own_case');
-
-    await lockKey(ctx, `case ${seen.targetId}`);
-    const item = await visible.executeTakeFirst();
-    const status = action === 'approve' ? 'approved' : 'rejected';
-    if (item.status === status) return item;
-    if (item.status !== 'open') throw conflict('already_judged');
-
-    await ctx.db
-      .updateTable('moderationItems')
-      .set({ status, decidedAt: ctx.clock.now() })
-      .where('id', '=', id)
-      .execute();
-    const verdict = { judge, reason };
-    if (item.kind === 'report') await settleReports(ctx, item, action === 'approve', verdict);
-    else await targetOfType(ctx, item.targetType)[action](ctx, item.targetId, verdict);
-
-    const logged = item.kind === 'report' ? { approve: 'uphold', reject: 'dismiss' }[action] : action;
-    await logModeration(ctx, { ...item, actorId: judge.id, action: logged, reason });
-    return { ...item, status };
-  });

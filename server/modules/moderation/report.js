@@ -1,11 +1,15 @@
+import { sql } from 'kysely';
 import { DAY, earlier } from '../../../domain/durations.js';
 import { MODERATION_LIMITS } from '../../../domain/limits/moderation.js';
 import { createOnce } from '../../core/database/repeat-safe.js';
 import { lockKey } from '../../core/database/transaction.js';
+import { pageByTime } from '../../core/paging.js';
 import { badField, conflict, forbidden, notFound, tooMany } from '../../core/refusal.js';
 import { logModeration } from './log.js';
-import { queueCase } from './queue.js';
+import { lockCase, queueCase } from './queue.js';
 import { targetOfType } from './targets.js';
+
+const EXCERPT_LENGTH = 120;
 
 async function checkReporter(ctx, reporterId, { targetType, targetId }) {
   await lockKey(ctx, `reports ${reporterId}`);
@@ -39,7 +43,7 @@ async function hideIfReportedEnough(ctx, target, item, editedAt) {
   if (count < MODERATION_LIMITS.reportsToHide || (await wasClearedAsItIs(ctx, item, editedAt))) return;
   await ctx.db.updateTable('moderationItems').set({ isHidden: true }).where('id', '=', item.id).execute();
   await target.setHidden(ctx, item.targetId, true);
-  await logModeration(ctx, { ...item, action: 'hide' });
+  await logModeration(ctx, { ...item, authorId: item.partyIds[0], action: 'hide' });
 }
 
 export async function fileReport(ctx, user, { id, targetType, targetId, reason, note = '' }) {
@@ -48,7 +52,7 @@ export async function fileReport(ctx, user, { id, targetType, targetId, reason, 
 
   const reportId = await createOnce(ctx, { table: 'reports', id, by: { reporterId: user.id } }, async (ctx, id) => {
     await checkReporter(ctx, user.id, { targetType, targetId });
-    await lockKey(ctx, `case ${targetId}`);
+    await lockCase(ctx, targetId);
     const found = await target.find(ctx, targetId, user);
     if (!found) throw notFound();
     if (found.authorId === user.id) throw forbidden('cannot_report_own');
@@ -70,4 +74,11 @@ export async function fileReport(ctx, user, { id, targetType, targetId, reason, 
     await hideIfReportedEnough(ctx, target, item, found.editedAt);
   });
   return ctx.db.selectFrom('reports').selectAll().where('id', '=', reportId).executeTakeFirst();
+}
+
+export function listReports(ctx, user, paging) {
+  const excerpt = sql`(
+    SELECT left(coalesce(preview->>'title', preview->>'text'), ${EXCERPT_LENGTH}) FROM moderation_items WHERE id = reports.item_id)`;
+  const own = ctx.db.selectFrom('reports').selectAll().select(excerpt.as('excerpt')).where('reporterId', '=', user.id);
+  return pageByTime(own, paging, { table: 'reports' });
 }

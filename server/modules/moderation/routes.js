@@ -3,17 +3,26 @@ import { REPORT_REASONS } from '../../../domain/moderation.js';
 import { pageByTime } from '../../core/paging.js';
 import * as s from '../../core/schema.js';
 import { person } from '../accounts/schemas.js';
-import { personOf } from '../accounts/users.js';
 import { blockAccount } from './accounts.js';
-import { judgeItem, listQueue, requireJudge } from './queue.js';
-import { fileReport } from './report.js';
+import { judgeItem } from './judge.js';
+import { listLog } from './log.js';
+import { listQueue } from './queue.js';
+import { fileReport, listReports } from './report.js';
 
 const note = s.text(MODERATION_LIMITS.noteLength);
 const pagingOnly = s.object({}, s.paging);
-const withReason = s.object({}, { reason: note });
+const inOneScope = s.object({}, { ...s.paging, scopeId: s.id });
+export const withReason = s.object({}, { reason: note });
 const aboutTarget = { id: s.string, targetType: s.string, targetId: s.string, createdAt: s.dateTime };
 
-const report = s.record({ ...aboutTarget, reporterId: s.string, reason: s.string, note: s.string, status: s.string });
+const report = s.record({
+  ...aboutTarget,
+  reporterId: s.string,
+  reason: s.string,
+  note: s.string,
+  status: s.string,
+  excerpt: s.nullable(s.string),
+});
 
 const queueItem = s.record({
   ...aboutTarget,
@@ -22,12 +31,19 @@ const queueItem = s.record({
   scopeId: s.nullable(s.string),
   author: s.nullable(person),
   preview: s.anyObject,
+  files: s.array(s.record({ url: s.string, kind: s.string, type: s.string })),
   isHidden: s.boolean,
   reportCount: s.number,
   reports: s.array(s.record({ reason: s.string, note: s.string })),
 });
 
-const logEntry = s.record({ ...aboutTarget, actor: s.nullable(person), action: s.string, reason: s.string });
+const logEntry = s.record({
+  ...aboutTarget,
+  actor: s.nullable(person),
+  author: s.nullable(person),
+  action: s.string,
+  reason: s.string,
+});
 
 function addReportRoutes(app, ctx) {
   app.post(
@@ -44,10 +60,7 @@ function addReportRoutes(app, ctx) {
   app.get(
     '/reports',
     s.route({ summary: 'Reports I made', query: pagingOnly, result: s.pageOf(report) }),
-    ({ user, query }) =>
-      pageByTime(ctx.db.selectFrom('reports').selectAll().where('reporterId', '=', user.id), query, {
-        table: 'reports',
-      }),
+    ({ user, query }) => listReports(ctx, user, query),
   );
 }
 
@@ -57,7 +70,7 @@ function addQueueRoutes(app, ctx) {
     s.route({
       summary: 'What I may judge, oldest first',
       access: 'active',
-      query: pagingOnly,
+      query: inOneScope,
       result: s.pageOf(queueItem),
     }),
     ({ user, query }) => listQueue(ctx, user, query),
@@ -76,15 +89,8 @@ function addQueueRoutes(app, ctx) {
 
   app.get(
     '/moderation/log',
-    s.route({ summary: 'What moderators have done', access: 'active', query: pagingOnly, result: s.pageOf(logEntry) }),
-    async ({ user, query }) => {
-      const entries = ctx.db
-        .selectFrom('moderationLog')
-        .selectAll()
-        .select(personOf('moderationLog.actorId').as('actor'))
-        .where(await requireJudge(ctx, user));
-      return pageByTime(entries, query, { table: 'moderationLog' });
-    },
+    s.route({ summary: 'What moderators have done', access: 'active', query: inOneScope, result: s.pageOf(logEntry) }),
+    ({ user, query }) => listLog(ctx, user, query),
   );
 }
 

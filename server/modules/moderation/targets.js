@@ -1,8 +1,11 @@
+import { sql } from 'kysely';
 import { defineHandIn } from '../../core/hand-ins.js';
 import { isModerator } from '../../core/identity.js';
+import { forbidden } from '../../core/refusal.js';
+import { announceChange } from '../../core/socket/hub.js';
 
 const targets = defineHandIn();
-const scopeFinders = defineHandIn();
+const scopes = defineHandIn();
 
 /**
  * Hands in how a type of thing is reported or approved. Every function runs inside the transaction.
@@ -19,12 +22,44 @@ const scopeFinders = defineHandIn();
 export const registerTarget = targets.add;
 export const targetOfType = targets.get;
 
-/** `findScopes(ctx, user)` gives the ids of the scopes, such as communities, whose items that user may judge. */
-export const registerScopes = scopeFinders.add;
+/**
+ * Hands in who else judges, such as a community's organizers. `scopesOf(ctx, user)` gives the ids of the scopes whose
+ * items that user may judge, and `judgesOf(ctx, scopeId)` the ids of the users who may judge one scope.
+ */
+export const registerScopes = scopes.add;
 
-/** Narrows a query on a table with a `scopeId` to what the user may judge. Nothing, if that is nothing at all. */
+async function askScopes(ctx, question, about) {
+  const answers = [];
+  for (const [, scope] of scopes.all(ctx)) answers.push(...(await scope[question](ctx, about)));
+  return answers;
+}
+
+/** The scopes that are the user's own. Refuses someone who may judge nothing at all. */
+export async function requireJudge(ctx, user) {
+  const scopeIds = await askScopes(ctx, 'scopesOf', user);
+  if (scopeIds.length === 0 && !isModerator(user)) throw forbidden('moderators_only');
+  return scopeIds;
+}
+
+export const inScopes = (scopeIds) => (eb) => eb('scopeId', '=', eb.fn.any(eb.val(scopeIds)));
+
+/** Narrows the queue to what the user may judge. What awaits a scope's approval is for that scope's judges alone. */
 export async function judgeFilter(ctx, user) {
-  if (isModerator(user)) return (eb) => eb.lit(true);
-  const scopeIds = (await Promise.all(scopeFinders.all(ctx).map(([, findScopes]) => findScopes(ctx, user)))).flat();
-  return scopeIds.length > 0 ? (eb) => eb('scopeId', 'in', scopeIds) : undefined;
+  const isOwnScope = inScopes(await requireJudge(ctx, user));
+  if (!isModerator(user)) return isOwnScope;
+  return (eb) => eb.or([eb('kind', '=', 'report'), eb('scopeId', 'is', null), isOwnScope(eb)]);
+}
+
+/** Refreshes the queue on the screens of those who may judge this item. */
+export async function announceToJudges(ctx, { kind, scopeId }) {
+  const judgeIds = scopeId ? await askScopes(ctx, 'judgesOf', scopeId) : [];
+  if (kind === 'report' || !scopeId) {
+    const moderators = await ctx.db
+      .selectFrom('users')
+      .select('id')
+      .where(sql`'moderator' = ANY (roles)`)
+      .execute();
+    judgeIds.push(...moderators.map(({ id }) => id));
+  }
+  await announceChange(ctx, [...new Set(judgeIds)], 'moderation');
 }

@@ -4,6 +4,7 @@
 export const TILES = [
   { icon: 'storefront-outline', label: 'myStall.title', route: 'MyStall' },
   { icon: 'document-text-outline', label: 'notes.mine', route: 'Notes' },
+  { icon: 'people-outline', label: 'communities.title', route: 'Communities' },
 ];
 
 /** Settings and the like, as rows. */
@@ -11,4 +12,11 @@ export const ROWS = [
   { icon: 'receipt-outline', label: 'orders.mine', route: 'Orders' },
   { icon: 'notifications-outline', label: 'notifications.title', route: 'NotificationSettings' },
   { icon: 'ban-outline', label: 'chat.blockedPeople', route: 'BlockedPeople' },
+  { icon: 'flag-outline', label: 'myReports.title', route: 'MyReports' },
+  {
+    icon: 'shield-checkmark-outline',
+    label: 'moderation.title',
+    route: 'Moderation',
+    show: (me) => me.roles.includes('moderator'),
+  },
 ];
