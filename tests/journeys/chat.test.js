@@ -106,11 +106,29 @@ test('a chat starts from a number, an unknown number is invited, and a draft wai
   assert.equal(await a.field('Message').inputValue(), 'And the onions');
 });
 
+test('a browser with a contact picker lists those picked under their own names', async () => {
+  const [amina, brian] = await Promise.all(['Amina Hassan', 'Brian Otieno'].map((name) => server.signIn({ name })));
+  const a = await open(amina);
+  await a.page.addInitScript((tel) => {
+    navigator.contacts = { select: async () => [{ name: ['Brayo Boda'], tel: [tel] }] };
+  }, brian.phone);
+  await a.go('/chats/new');
+  await a.tap(/Find people in my contacts/);
+  await a.tap(/Brayo Boda/);
+  await a.sees('Say hello to Brian Otieno.');
+});
+
 test('a message is answered, reacted to, edited, forwarded, reported and deleted', async () => {
   const friends = await twoFriends();
   const family = await makeChat(friends.amina, [], 'Family');
   const [a, b] = await openBoth(friends);
 
+  const { x, y } = await a.text(/Habari/).boundingBox();
+  await a.page.mouse.move(x + 10, y + 10);
+  await a.page.mouse.down();
+  await a.page.mouse.move(x + 130, y + 10, { steps: 6 });
+  await a.page.mouse.up();
+  await a.tap('Cancel');
   await actOn(a, 'Habari', 'Reply');
   await write(a, 'Yes, *80 bob* a kilo');
   await bubble(b, '80 bob')
@@ -310,8 +328,15 @@ test('a group is made, renamed and run by its admins, with a mention and an invi
   await a.tap('Send');
   await b.tap(/Chama/);
   await b.sees('@Brian Otieno');
+  await seesStatus(a, 'Karibu', 'Read');
+  await actOn(a, 'Karibu', 'Who has read it');
+  await a.page.getByRole('dialog').getByText('Read', { exact: true }).waitFor();
+  await a.tap('Close');
 
   await a.tap(/Chama.*2 members/);
+  await a.tap('Group photo');
+  await a.pickFiles(() => a.tap('Choose from gallery'), `${import.meta.dirname}/../../app/assets/icon.png`);
+  await b.sees(/changed the group.s photo/);
   await a.tap('Rename');
   await a.fill('Group name', 'Saturday chama');
   await a.tap('Save');

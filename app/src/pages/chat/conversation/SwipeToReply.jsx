@@ -11,17 +11,25 @@ const along = (distance) => (isRightToLeft() ? -distance : distance);
 const SwipeToReply = ({ enabled, onReply, children }) => {
   const reply = useLatest(onReply);
   const [offset] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
   const [{ panHandlers }] = useState(() =>
     PanResponder.create({
       onMoveShouldSetPanResponder: (event, { dx, dy }) => along(dx) > Math.max(STARTS_AT, 3 * Math.abs(dy)),
+      onPanResponderGrant: () => setSwiping(true),
       onPanResponderMove: (event, { dx }) => offset.setValue(along(Math.min(REPLIES_AT, Math.max(0, along(dx))))),
       onPanResponderRelease: (event, { dx }) => along(dx) >= REPLIES_AT && reply(),
-      onPanResponderEnd: () => offset.setValue(0),
+      onPanResponderEnd: () => {
+        offset.setValue(0);
+        setSwiping(false);
+      },
     }),
   );
   return (
     <View className="web:touch-pan-y" {...(enabled && panHandlers)}>
-      <Animated.View style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
+      {/* Or letting go of a mouse would also click the message. */}
+      <Animated.View pointerEvents={swiping ? 'none' : 'auto'} style={{ transform: [{ translateX: offset }] }}>
+        {children}
+      </Animated.View>
     </View>
   );
 };
