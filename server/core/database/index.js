@@ -1,24 +1,21 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import { StartupError } from '../startup-error.js';
+import { Dialect } from './dialect.js';
 import { createEmbedded } from './embedded.js';
-
-const { INT8, NUMERIC, DATE } = pg.types.builtins;
-
-// Money and counts stay below 2^53, and a plain date must not pass through a time zone.
-const types = new pg.TypeOverrides();
-types.setTypeParser(INT8, Number);
-types.setTypeParser(NUMERIC, Number);
-types.setTypeParser(DATE, String);
+import { types } from './statement.js';
 
 const WAIT_FOR_CONNECTION_MS = 120_000;
+// A connection's prepared statements go with it.
+const KEEP_IDLE_CONNECTION_MS = 300_000;
 
 export async function openDatabase({ url, poolSize }, { folder, log }) {
   const embedded = url ? undefined : createEmbedded(folder, log);
   const pool = new pg.Pool({
     types,
     connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS,
+    idleTimeoutMillis: KEEP_IDLE_CONNECTION_MS,
     ...(embedded?.poolOptions ?? { connectionString: url, max: poolSize, options: '-c timezone=UTC -c jit=off' }),
   });
   const reportLoss = (error) => log.warn({ err: error }, 'A database connection was lost');
@@ -37,9 +34,5 @@ export async function openDatabase({ url, poolSize }, { folder, log }) {
     throw new StartupError(`The database cannot be reached: ${error.message || error.code}`);
   });
 
-  const db = new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { db, pool, close };
+  return { db: new Kysely({ dialect: new Dialect(pool) }), pool, close };
 }

@@ -1,15 +1,16 @@
 import { sql } from 'kysely';
+import { isStalePlan } from './dialect.js';
 
 const DEADLOCK = '40P01';
 const TRIES = 3;
 
-/** PostgreSQL ends a deadlock by rolling one side back whole, so that side can simply run again. */
+/** PostgreSQL ends a deadlock by rolling one side back whole, so that side can simply run again. So can a stale plan. */
 export async function retryDeadlocks(run) {
   for (let attempt = 1; ; attempt++) {
     try {
       return await run();
     } catch (error) {
-      if (error.code !== DEADLOCK || attempt === TRIES) throw error;
+      if ((error.code !== DEADLOCK && !isStalePlan(error)) || attempt === TRIES) throw error;
     }
   }
 }

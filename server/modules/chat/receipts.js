@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { CHAT_LIMITS } from '../../../domain/limits/chat.js';
-import { createBatcher } from './batcher.js';
+import { createBatcher } from '../../core/batcher.js';
 import { reportGroupProgress, statusFrame } from './group-progress.js';
 import { refusalOf } from './members.js';
 import { rosterOf } from './rosters.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isGif, isSticker } from '../../../domain/expressions.js';
 import { badField } from '../../core/refusal.js';
 import { attachMedia } from '../media/access.js';
-import { createBatcher } from './batcher.js';
+import { createBatcher } from '../../core/batcher.js';
 import { deliverNew } from './deliver.js';
 import { appendMessages } from './log.js';
 import { refusalOf, requireMember } from './members.js';

@@ -2,6 +2,7 @@ import { DAY, later } from '../../../domain/durations.js';
 import { MARKET_LIMITS } from '../../../domain/limits/market.js';
 import { isAvailable, isPromoted, steppedStock } from '../../../domain/products.js';
 import { pictureFor } from '../../../domain/starter.js';
+import { findById } from '../../core/database/by-id.js';
 import { applyOnce, createOnce } from '../../core/database/repeat-safe.js';
 import { inTransaction } from '../../core/database/transaction.js';
 import { cursorReader, toPage } from '../../core/paging.js';
@@ -16,12 +17,9 @@ const readPosition = cursorReader(s.integer(0, MARKET_LIMITS.productsEver));
 
 /** The product with its `stall`, whatever their state. */
 export async function findProduct(ctx, id, { lock = false } = {}) {
-  const row = await ctx.db
-    .selectFrom('products')
-    .selectAll()
-    .where('id', '=', id)
-    .$if(lock, (query) => query.forNoKeyUpdate())
-    .executeTakeFirst();
+  const row = await (lock
+    ? ctx.db.selectFrom('products').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst()
+    : findById(ctx, 'products', id));
   return row && { ...presentProduct(row), stall: await findStall(ctx, row.stallId) };
 }
 

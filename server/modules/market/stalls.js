@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { countryPack } from '../../../domain/countries.js';
 import { countryOfPhone } from '../../../domain/phone.js';
 import { STALL_DEFAULTS } from '../../../domain/stalls.js';
+import { findById } from '../../core/database/by-id.js';
 import { createOnce } from '../../core/database/repeat-safe.js';
 import { inTransaction, lockKey } from '../../core/database/transaction.js';
 import { badField, conflict, forbidden, notFound } from '../../core/refusal.js';
@@ -11,14 +12,16 @@ import { attachMedia } from '../media/access.js';
 import { presentStall } from './present.js';
 import { searchTextOf } from './search-text.js';
 
-async function findStallBy(ctx, column, value) {
-  const row = await ctx.db.selectFrom('stalls').selectAll().where(column, '=', value).executeTakeFirst();
+/** Listed or not, and with its private fields. */
+export async function findStall(ctx, id) {
+  const row = await findById(ctx, 'stalls', id);
   return row && presentStall(row);
 }
 
-/** Listed or not, and with its private fields. */
-export const findStall = (ctx, id) => findStallBy(ctx, 'id', id);
-export const findStallOf = (ctx, userId) => findStallBy(ctx, 'ownerId', userId);
+export async function findStallOf(ctx, userId) {
+  const row = await ctx.db.selectFrom('stalls').selectAll().where('ownerId', '=', userId).executeTakeFirst();
+  return row && presentStall(row);
+}
 
 export const canSeeStall = (user, stall) => Boolean(stall) && (stall.isListed || stall.ownerId === user?.id);
 

@@ -17,10 +17,11 @@ const indexed = (table, search) => sql`SELECT id FROM ${sql.table(table)} WHERE 
 export const matchesRow = (table, search) => sql`ts_match_vq(${sql.ref(`${table}.search`)}, ${search}::tsquery)`;
 
 async function isCommon(ctx, table, search) {
-  if (commonSearches.get(table + search)) return true;
+  const known = commonSearches.get(table + search);
+  if (known !== undefined) return known;
   const { rows } = await sql`WITH hits AS MATERIALIZED (${indexed(table, search)})
     SELECT FROM hits OFFSET ${COMMON_FROM_ROWS} LIMIT 1`.execute(ctx.db);
-  if (rows.length) commonSearches.set(table + search, true);
+  commonSearches.set(table + search, rows.length > 0);
   return rows.length > 0;
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { findById } from '../../../core/database/by-id.js';
 import { pageByOffset } from '../../../core/paging.js';
 import { presentProduct } from '../present.js';
 import { findMatching, matchesRow } from './matching.js';
@@ -16,12 +17,8 @@ export async function withStalls(ctx, page, pin) {
     .selectAll('products')
     .orderBy('page.place')
     .execute();
-  if (!products.length) return [];
-  const rows = await ctx.db
-    .selectFrom('stalls')
-    .selectAll()
-    .where(sql`id = ANY(${products.map(({ stallId }) => stallId)}::uuid[])`)
-    .execute();
+  const stallIds = [...new Set(products.map(({ stallId }) => stallId))];
+  const rows = await Promise.all(stallIds.map((id) => findById(ctx, 'stalls', id)));
   const stalls = new Map(rows.map((row) => [row.id, presentNear(row, pin)]));
   return products.map((row) => ({ ...presentProduct(row), stall: stalls.get(row.stallId) }));
 }
