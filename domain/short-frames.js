@@ -8,8 +8,6 @@ const SHAPES = [
   [{ type: 'message.status', status: 'read' }, ['conversationId', 'userId', 'seq']],
 ];
 
-const STATUS_START = '{"type":"message.status"';
-
 const fits = (frame, [fixed, fields]) =>
   frame.type === fixed.type &&
   frame.status === fixed.status &&
@@ -22,12 +20,11 @@ export function shorten(frame) {
   return number < 0 ? frame : [number, ...SHAPES[number][1].map((field) => frame[field])];
 }
 
-/** The same for a frame from the server that is already text. Most are not even parsed. */
-export const shortenText = (text) => (text.startsWith(STATUS_START) ? JSON.stringify(shorten(JSON.parse(text))) : text);
-
 export function expand(frame) {
   const shape = Array.isArray(frame) && Number.isInteger(frame[0]) && SHAPES[frame[0]];
   if (!shape) return frame;
   const [fixed, fields] = shape;
-  return { ...fixed, ...Object.fromEntries(fields.map((field, at) => [field, frame[at + 1]])) };
+  const expanded = Object.assign({}, fixed);
+  fields.forEach((field, at) => (expanded[field] = frame[at + 1]));
+  return expanded;
 }

@@ -16,6 +16,8 @@ import { MODULES } from './modules/index.js';
 
 // Longer than a phone's pauses, because a new TLS handshake costs its owner several kilobytes.
 const KEEP_ALIVE_MS = 120_000;
+// Up to this size, setting up a stream costs more than compressing does.
+const COMPRESS_AT_ONCE_BYTES = 48 * 1024;
 
 /** Builds the Fastify app on an open context. Listening is left to the caller. */
 export async function buildApp(ctx) {
@@ -41,7 +43,11 @@ export async function buildApp(ctx) {
   await serveSocket(app, ctx);
   if (ctx.config.isDemo) await guardDemo(app, ctx.config);
   guardRoutes(app, ctx);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    syncThreshold: COMPRESS_AT_ONCE_BYTES,
+  });
   await describeServer(app, ctx);
   await serveWebApp(app);
 

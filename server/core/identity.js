@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { forbidden, unauthorized } from './refusal.js';
 
@@ -6,7 +6,7 @@ const CHANNEL = 'identity';
 // Bounds how long a node that missed an event keeps an old answer.
 const TRUST_CACHE_FOR_MS = 60_000;
 
-export const hashToken = (token) => createHash('sha256').update(token).digest('base64url');
+export const hashToken = (token) => hash('sha256', token, 'base64url');
 
 /** Answers who is asking. The accounts module supplies the look-up. */
 export function createIdentity(bus) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { allowedActions } from '../../domain/chat/messages.js';
 import { searchMessages } from '../../domain/chat/search.js';
-import { expand, shorten, shortenText } from '../../domain/short-frames.js';
+import { expand, shorten } from '../../domain/short-frames.js';
 
 test('search ignores case, accents and word order, and finds emoji', () => {
   const messages = [
@@ -39,7 +39,7 @@ test('short frames lose nothing, and frames with other fields stay as they are',
     assert.ok(Array.isArray(shorten(frame)));
     assert.deepEqual(expand(JSON.parse(JSON.stringify(shorten(frame)))), frame);
   }
-  assert.equal(shortenText(JSON.stringify(receipt)), '[4,"c","u",7]');
+  assert.deepEqual(shorten(receipt), [4, 'c', 'u', 7]);
   for (const frame of [{ ...ack, message: {} }, { ...receipt, userId: undefined }, { type: 'ping' }]) {
     assert.equal(shorten(frame), frame);
   }

@@ -3,19 +3,22 @@ import { createBatcher } from '../batcher.js';
 
 const readersByDatabase = new WeakMap();
 
-async function readRows(db, table, ids) {
-  const { rows } = await sql`SELECT * FROM ${sql.table(table)} WHERE id = ANY (${[...new Set(ids)]})`.execute(db);
+async function readRows(db, table, idLists) {
+  const ids = [...new Set(idLists.flat())];
+  const { rows } = await sql`SELECT * FROM ${sql.table(table)} WHERE id = ANY (${ids})`.execute(db);
   const byId = new Map(rows.map((row) => [row.id, row]));
-  return ids.map((id) => byId.get(id));
+  return idLists.map((wanted) => wanted.map((id) => byId.get(id)).filter(Boolean));
 }
 
 /**
- * The row of `table` with this id, or nothing. Reads that wait together share one statement, and so may share a row:
- * do not change it. Nothing is cached, and the statement starts after the call, so the row is never stale.
+ * The rows of `table` that have these ids, in their order. Reads that wait together share one statement, and so may
+ * share a row: do not change it. Nothing is cached and the statement starts after the call, so no row is stale.
  */
-export async function findById({ db }, table, id) {
-  if (db.isTransaction) return (await readRows(db, table, [id]))[0];
+export async function findByIds({ db }, table, ids) {
+  if (db.isTransaction) return (await readRows(db, table, [ids]))[0];
   const readers = readersByDatabase.get(db) ?? readersByDatabase.set(db, {}).get(db);
-  readers[table] ??= createBatcher((ids) => readRows(db, table, ids));
-  return readers[table](id);
+  readers[table] ??= createBatcher((idLists) => readRows(db, table, idLists));
+  return readers[table](ids);
 }
+
+export const findById = async (ctx, table, id) => (await findByIds(ctx, table, [id]))[0];

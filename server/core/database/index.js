@@ -4,7 +4,7 @@ import pg from 'pg';
 import { StartupError } from '../startup-error.js';
 import { Dialect } from './dialect.js';
 import { createEmbedded } from './embedded.js';
-import { types } from './statement.js';
+import { types } from './round-trip.js';
 
 const WAIT_FOR_CONNECTION_MS = 120_000;
 // A connection's prepared statements go with it.

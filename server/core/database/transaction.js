@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
-import { isStalePlan } from './dialect.js';
+import { CompiledQuery, sql } from 'kysely';
+import { isStalePlan, WITH_NEXT } from './dialect.js';
 
 const DEADLOCK = '40P01';
 const TRIES = 3;
@@ -29,6 +29,15 @@ export async function inTransaction(ctx, work) {
   });
   for (const effect of onCommit) await runEffect(ctx, effect);
   return result;
+}
+
+/**
+ * Runs a write whose result is not needed. In a transaction it travels with the next statement or the commit, which
+ * saves a round trip; if it fails, that one does, and the transaction with it.
+ */
+export async function writeWithNext({ db }, query) {
+  const { sql: text, parameters } = query.compile(db);
+  await db.executeQuery(CompiledQuery.raw(db.isTransaction ? WITH_NEXT + text : text, parameters));
 }
 
 // The write stands whatever happens to its effects, so their failure must not be reported as its own.

@@ -88,8 +88,8 @@ export async function serveSocket(app, ctx) {
     errorHandler: (error) => ctx.log.debug({ err: error }, 'A socket broke'),
   });
 
-  app.get('/ws', { websocket: true, config: { access: 'public' }, schema: { hide: true } }, (socket) => {
-    const connection = new Connection(socket);
+  app.get('/ws', { websocket: true, config: { access: 'public' }, schema: { hide: true } }, (socket, request) => {
+    const connection = new Connection(socket, request.socket);
     connections.add(connection);
     socket.on('message', (data) => receive(ctx, connection, data));
     socket.on('pong', () => connection.admitFrame());

@@ -9,9 +9,18 @@ export function createSocketHub(bus) {
   const handlers = new Map();
   const closeListeners = [];
 
-  function deliver(connections, { text, except, only }) {
+  // An event for many users is encoded once in each form, and one that reaches no device here is not encoded at all.
+  let encoded = {};
+  function textFor(connection, event) {
+    if (encoded.event !== event) encoded = { event, short: undefined, full: undefined };
+    return (encoded[connection.wantsShortFrames ? 'short' : 'full'] ??= connection.encode(event.frame));
+  }
+
+  function deliver(connections, event) {
+    const { except, only } = event;
     for (const connection of connections) {
-      if (connection.id !== except && (!only || connection.id === only)) connection.sendText(text);
+      if (connection.id !== except && (!only || connection.id === only))
+        connection.sendText(textFor(connection, event));
     }
   }
 
@@ -27,7 +36,7 @@ export function createSocketHub(bus) {
 
     /** Reaches every device of these users, `except` one connection's id or `only` that one. */
     send(userIds, frame, { except, only } = {}) {
-      const event = { text: JSON.stringify(frame), except, only };
+      const event = { frame, except, only };
       for (const userId of userIds) bus.publish(channelOf(userId), event);
     },
 

@@ -19,13 +19,13 @@ export async function deliverNew(ctx, stored) {
   stored.forEach(({ row, except }, at) => {
     const message = presentMessage(row, rosters[at]);
     const alertKind = alertKindOf(message, rosters[at].type);
-    const cause = alertKind && { ...alertKind, muteId: row.conversationId, mentionIds: message.mentionIds };
+    const cause = alertKind && { muteId: row.conversationId, mentionIds: message.mentionIds, ...alertKind };
     const [alerted, spared] = [[], []];
     for (const userId of readers[at]) {
       (cause && userId !== row.senderId && decide(userId, cause).alert ? alerted : spared).push(userId);
     }
-    if (alerted.length > 0) ctx.sockets.send(alerted, { type: 'message.new', ...message, alert: true });
-    if (spared.length > 0) ctx.sockets.send(spared, { type: 'message.new', ...message, alert: false }, { except });
+    if (alerted.length > 0) ctx.sockets.send(alerted, { type: 'message.new', alert: true, ...message });
+    if (spared.length > 0) ctx.sockets.send(spared, { type: 'message.new', alert: false, ...message }, { except });
   });
 }
 

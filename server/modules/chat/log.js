@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { afterCommit, inTransaction } from '../../core/database/transaction.js';
 import { deliverNew, deliverRevised } from './deliver.js';
 import { CHANGED, refusalOf } from './members.js';
-import { findMessage } from './message-rows.js';
+import { findMessage, showsSender } from './message-rows.js';
+import { rosterOf } from './rosters.js';
 
 const NAMES_IN_A_LINE = 3;
 
@@ -16,6 +17,14 @@ export async function appendMessages(ctx, rows, { isFromUsers }) {
     ${column('details')}, ${sentAt}, ${isFromUsers})`.execute(ctx.db);
   for (const outcome of outcomes) outcome.sentAt = sentAt;
   return outcomes;
+}
+
+async function deliverPosted(ctx, row, membersRev) {
+  if (row.details.userIds || showsSender(row, await rosterOf(ctx, row.conversationId, membersRev))) {
+    const { senderName, userNames } = await findMessage(ctx, row.id);
+    Object.assign(row, { senderName, userNames });
+  }
+  await deliverNew(ctx, [{ row, membersRev }]);
 }
 
 /**
@@ -39,12 +48,14 @@ export function postMessage(ctx, conversationId, { id = randomUUID(), senderId, 
     ...(isQuiet && { isQuiet }),
   };
   return inTransaction(ctx, async (ctx) => {
-    const row = { id, conversationId, senderId, kind, body, details };
-    const [{ refusal, isRepeat, membersRev }] = await appendMessages(ctx, [row], { isFromUsers: false });
+    const row = { id, conversationId, senderId: senderId ?? null, kind, body, details };
+    const [{ refusal, isRepeat, seq, rev, sentAt, membersRev }] = await appendMessages(ctx, [row], {
+      isFromUsers: false,
+    });
     if (refusal) throw refusalOf(refusal);
     if (isRepeat) return id;
-    const stored = await findMessage(ctx, id);
-    await afterCommit(ctx, (ctx) => deliverNew(ctx, [{ row: stored, membersRev }]));
+    Object.assign(row, { seq, rev, sentAt });
+    await afterCommit(ctx, (ctx) => deliverPosted(ctx, row, membersRev));
     return id;
   });
 }

@@ -24,11 +24,13 @@ function countReactions(reactions) {
   return [...counts].map(([emoji, count]) => ({ emoji, count })).sort((a, b) => b.count - a.count);
 }
 
+export const showsSender = ({ senderId, kind }, { type }) => senderId && (type === 'group' || kind === 'system');
+
 /** A row as `viewerId` receives it. Fields without a value are left out, because every byte is paid for. */
 export function presentMessage(row, { viewerId, type }) {
   const { id, conversationId, senderId, kind, sentAt, seq, rev, removal, reactions } = row;
   const message = { id, conversationId, senderId, kind, body: '', sentAt, status: 'sent', seq, rev };
-  if (senderId && (type === 'group' || kind === 'system')) message.senderName = row.senderName;
+  if (showsSender(row, { type })) message.senderName = row.senderName;
   if (removal) return Object.assign(message, { removal });
 
   Object.assign(message, row.details, { body: row.body });

@@ -20,7 +20,7 @@ export async function findProduct(ctx, id, { lock = false } = {}) {
   const row = await (lock
     ? ctx.db.selectFrom('products').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst()
     : findById(ctx, 'products', id));
-  return row && { ...presentProduct(row), stall: await findStall(ctx, row.stallId) };
+  return row && Object.assign(presentProduct(row), { stall: await findStall(ctx, row.stallId) });
 }
 
 /** An archived product can still be read, since old orders and chats lead to it. */

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { MARKET_LIMITS } from '../../../domain/limits/market.js';
 import { isAvailable, isLowOnStock } from '../../../domain/products.js';
-import { inTransaction } from '../../core/database/transaction.js';
+import { inTransaction, writeWithNext } from '../../core/database/transaction.js';
+import { findByIds } from '../../core/database/by-id.js';
 import { badRequest, conflict, notFound } from '../../core/refusal.js';
 import { presentProduct } from './present.js';
 import { announceProducts, findStall } from './stalls.js';
@@ -18,11 +19,16 @@ const selectProducts = (ctx, quantities) =>
   ctx.db
     .selectFrom('products')
     .selectAll()
-    .where('id', 'in', [...quantities.keys()]);
+    .where(sql`id = ANY (${[...quantities.keys()]})`);
 
 // Always in id order, so that two carts with the same products cannot deadlock.
 const lockCounted = (ctx, quantities) =>
-  selectProducts(ctx, quantities).where('stock', 'is not', null).orderBy('id').forNoKeyUpdate().execute();
+  selectProducts(ctx, quantities)
+    .select(sql`(SELECT owner_id FROM stalls WHERE stalls.id = products.stall_id)`.as('ownerId'))
+    .where('stock', 'is not', null)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 
 /** Refuses a quantity that the product cannot supply. */
 export function checkSupply(product, qty) {
@@ -36,7 +42,8 @@ export function checkSupply(product, qty) {
 /** `{ stall, lines: [{ productId, qty, product }] }`, one line a product, all of one listed stall. It holds nothing. */
 export async function priceLines(ctx, lines) {
   const quantities = quantitiesOf(lines);
-  const products = new Map((await selectProducts(ctx, quantities).execute()).map((row) => [row.id, row]));
+  const rows = await findByIds(ctx, 'products', [...quantities.keys()]);
+  const products = new Map(rows.map((row) => [row.id, row]));
   if (products.size < quantities.size) throw notFound('product_not_found');
   const distinct = (field) => [...new Set([...products.values()].map((product) => product[field]))];
   if (distinct('currency').length > 1) throw badRequest('mixed_currencies');
@@ -62,12 +69,12 @@ async function moveStock(ctx, products, differenceOf) {
     const ranLowAt = isLowOnStock({ ...product, stock }) ? (hasRunLow ? now : product.ranLowAt) : null;
     return { id: product.id, stock, ran_low_at: ranLowAt };
   });
-  const { rows } = await sql`
+  const update = sql`
     UPDATE products SET stock = move.stock, ran_low_at = move.ran_low_at, updated_at = ${now}
     FROM jsonb_to_recordset(${JSON.stringify(moves)}::jsonb) AS move (id uuid, stock integer, ran_low_at timestamptz)
-    WHERE products.id = move.id
-    RETURNING (SELECT owner_id FROM stalls WHERE stalls.id = products.stall_id)`.execute(ctx.db);
-  await announceProducts(ctx, rows[0]);
+    WHERE products.id = move.id AND products.id = ANY (${products.map(({ id }) => id)})`;
+  await writeWithNext(ctx, update);
+  await announceProducts(ctx, products[0]);
 }
 
 /** Takes every line of one stall, or refuses and takes none. Returns the lines that were counted: release only those. */

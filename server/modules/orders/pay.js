@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { later } from '../../../domain/durations.js';
 import { ORDER_LIMITS } from '../../../domain/limits/orders.js';
-import { inTransaction } from '../../core/database/transaction.js';
+import { inTransaction, writeWithNext } from '../../core/database/transaction.js';
 import { conflict, declined, forbidden, notFound, unavailable } from '../../core/refusal.js';
 import { payeeOf } from './checkout.js';
 import { askGateway, gatewayOf } from './gateway/index.js';
@@ -40,7 +40,7 @@ async function startAttempt(ctx, order, requestId) {
     checkAt: later(now, ORDER_LIMITS.gatewayAnswersWithin),
     createdAt: now,
   };
-  await ctx.db.insertInto('paymentAttempts').values(attempt).execute();
+  await writeWithNext(ctx, ctx.db.insertInto('paymentAttempts').values(attempt));
   await saveOrder(ctx, order, {
     items: await holdItems(ctx, order.items),
     attemptId: attempt.id,

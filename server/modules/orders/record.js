@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { mayTake, ORDER_STEPS, sideOf, stageOf } from '../../../domain/orders/steps.js';
+import { writeWithNext } from '../../core/database/transaction.js';
 import { conflict, forbidden, notFound } from '../../core/refusal.js';
 import { announceChange } from '../../core/socket/hub.js';
 import { personOf } from '../accounts/users.js';
@@ -48,7 +49,7 @@ export const announceOrder = (ctx, order) => announceChange(ctx, [order.buyerId,
 /** Writes changes to a locked order, adds `event` to its timeline, and brings its card and both apps up to date. */
 export async function saveOrder(ctx, order, changes, event) {
   const columns = event ? { ...changes, timeline: [...order.timeline, { ...event, at: ctx.clock.now() }] } : changes;
-  await ctx.db.updateTable('orders').set(asColumns(columns)).where('id', '=', order.id).execute();
+  await writeWithNext(ctx, ctx.db.updateTable('orders').set(asColumns(columns)).where('id', '=', order.id));
   const saved = { ...order, ...columns };
   await reviseCardOf(ctx, order, saved, orderCard);
   await announceOrder(ctx, saved);

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { findById } from '../../../core/database/by-id.js';
+import { MARKET_LIMITS } from '../../../../domain/limits/market.js';
+import { findByIds } from '../../../core/database/by-id.js';
 import { pageByOffset } from '../../../core/paging.js';
 import { presentProduct } from '../present.js';
 import { findMatching, matchesRow } from './matching.js';
-import { toSearchQuery } from './query.js';
+import { toLiteralQuery, toSearchQuery } from './query.js';
 import { isOnSale, pageOfIds, presentNear, stallsIn } from './scope.js';
 
 export const productsIn = (ctx, scope) =>
@@ -18,10 +19,14 @@ export async function withStalls(ctx, page, pin) {
     .orderBy('page.place')
     .execute();
   const stallIds = [...new Set(products.map(({ stallId }) => stallId))];
-  const rows = await Promise.all(stallIds.map((id) => findById(ctx, 'stalls', id)));
+  const rows = await findByIds(ctx, 'stalls', stallIds);
   const stalls = new Map(rows.map((row) => [row.id, presentNear(row, pin)]));
-  return products.map((row) => ({ ...presentProduct(row), stall: stalls.get(row.stallId) }));
+  return products.map((row) => Object.assign(presentProduct(row), { stall: stalls.get(row.stallId) }));
 }
+
+/** Within a stall, bananas come before the plantains that are also called so. */
+const namedFirst = (q) =>
+  sql`products.position - ${matchesRow('products', toLiteralQuery(q))}::integer * ${sql.lit(MARKET_LIMITS.productsEver)}`;
 
 /** What is on sale, in the order of its stalls. */
 export function searchProducts(ctx, { q, stallId, ...scope }) {
@@ -29,10 +34,10 @@ export function searchProducts(ctx, { q, stallId, ...scope }) {
   const load = (page) => withStalls(ctx, page, scope.pin);
 
   return pageByOffset(scope, async (range) => {
-    const window = { ...range, within: sql`products.position` };
-    if (!q?.trim()) return load(pageOfIds(rows, scope, window));
+    if (!q?.trim()) return load(pageOfIds(rows, scope, { within: sql`products.position`, ...range }));
     const search = await toSearchQuery(ctx, scope.country, q);
     if (!search) return [];
+    const window = { within: namedFirst(q), ...range };
     if (stallId) return load(pageOfIds(rows.where(matchesRow('products', search)), scope, window));
 
     const stalls = stallsIn(ctx, scope).select('stalls.id');
@@ -41,7 +46,7 @@ export function searchProducts(ctx, { q, stallId, ...scope }) {
       .select('id')
       .whereRef('stallId', '=', 'walked.id')
       .where(isOnSale)
-      .orderBy('position');
+      .orderBy(window.within);
     return findMatching(ctx, { table: 'products', search, stalls, rows, ofStall, load }, scope, window);
   });
 }

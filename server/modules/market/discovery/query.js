@@ -39,13 +39,19 @@ async function correctionsOf(ctx, country, words) {
 // Folded words hold only letters and digits, so none can break out of its quotes.
 const synonymTerm = (words) => `'${asSynonym(words)}'${words.join('').length >= SHORTEST_SYNONYM_START ? ':*' : ''}`;
 
+const wordsOf = (text) => searchWordsOf(text).slice(0, DISCOVERY_LIMITS.queryWords);
+const ownTerm = (word) => `'${singular(word)}':*`;
+
+/** A `tsquery` for the words just as they were typed, without other names or corrections. */
+export const toLiteralQuery = (text) => wordsOf(text).map(ownTerm).join(' & ');
+
 /** What was typed as a `tsquery` that wants every word, or null when it has no words. */
 export async function toSearchQuery(ctx, country, text) {
-  const words = searchWordsOf(text).slice(0, DISCOVERY_LIMITS.queryWords);
+  const words = wordsOf(text);
   if (!words.length) return null;
   const corrections = await correctionsOf(ctx, country, words);
   const termsOf = (word) => [
-    `'${singular(word)}':*`,
+    ownTerm(word),
     synonymTerm([singular(word)]),
     ...(singular(word).length < SHORTEST_SYNONYM_START ? [synonymTerm([word])] : []),
     ...(corrections.get(word) ?? []).flatMap((meant) => [`'${meant}':*`, `'${asSynonym([meant])}'`]),

@@ -54,4 +54,4 @@ export function pageOfIds(query, { pin, sort }, { offset = 0, limit, within = sq
     ORDER BY distance, stall, place OFFSET ${offset} LIMIT ${limit}`;
 }
 
-export const presentNear = (row, pin) => ({ ...presentStall(row), ...(pin && { distanceKm: distanceKm(pin, row) }) });
+export const presentNear = (row, pin) => Object.assign(presentStall(row), pin && { distanceKm: distanceKm(pin, row) });

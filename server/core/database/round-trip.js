@@ -1,6 +1,5 @@
 import { CamelCasePlugin } from 'kysely';
 import pg from 'pg';
-import utils from 'pg/lib/utils.js';
 
 const { INT8, NUMERIC, DATE } = pg.types.builtins;
 
@@ -25,45 +24,43 @@ function rowReader(fields) {
 }
 
 /**
- * One round trip, as a "submittable" of `pg`. Unlike the driver's own, it asks for the columns of a prepared statement
- * only once, and can carry a BEGIN with it. `prepared` is `{ name, isParsed?, readRow? }`, which it fills in.
+ * One round trip, as a "submittable" of `pg`: several statements, of which only the last may give rows. Each is
+ * `{ text, values, prepared }`, and `prepared` is `{ name, isParsed?, readRow? }`, which this fills in. Unlike the
+ * driver's own query, it asks for the columns of a prepared statement only once.
  */
-export class Statement {
+export class RoundTrip {
   #result = { rows: [] };
   #error;
 
-  constructor({ text, values, prepared, begins, namesToClose }, callback) {
-    Object.assign(this, { text, prepared, begins, namesToClose, callback });
-    this.values = values.map((value) => utils.prepareValue(value));
+  constructor(statements, namesToClose, callback) {
+    Object.assign(this, { statements, namesToClose, callback, last: statements.at(-1).prepared });
   }
 
   submit(connection) {
-    const { text, values, prepared, begins } = this;
-    // Only the simple protocol takes several statements at once, as a migration needs.
-    if (values.length === 0) return void connection.query(begins ? `begin; ${text}` : text);
+    const [first, second] = this.statements;
+    // Only the simple protocol takes a text of several statements, such as a migration.
+    if (!second && first.values.length === 0) return void connection.query(first.text);
 
     connection.stream.cork();
     for (const name of this.namesToClose.splice(0)) connection.close({ type: 'S', name });
-    if (begins) {
-      connection.parse({ text: 'begin' });
-      connection.bind();
+    for (const { text, values, prepared } of this.statements) {
+      if (!prepared.isParsed) connection.parse({ name: prepared.name, text });
+      connection.bind({ statement: prepared.name, values });
+      if (!prepared.isParsed && prepared === this.last) connection.describe({ type: 'P' });
       connection.execute();
+      prepared.isParsed = true;
     }
-    if (!prepared.isParsed) connection.parse({ name: prepared.name, text });
-    connection.bind({ statement: prepared.name, values });
-    if (!prepared.isParsed) connection.describe({ type: 'P' });
-    connection.execute();
     connection.sync();
     connection.stream.uncork();
   }
 
   handleRowDescription({ fields }) {
-    this.prepared.readRow = rowReader(fields);
+    this.last.readRow = rowReader(fields);
   }
 
   handleDataRow({ fields }) {
     try {
-      this.#result.rows.push(this.prepared.readRow(fields));
+      this.#result.rows.push(this.last.readRow(fields));
     } catch (error) {
       this.#error = error;
     }
@@ -83,7 +80,6 @@ export class Statement {
   }
 
   handleReadyForQuery() {
-    this.prepared.isParsed = true;
     this.callback(this.#error, this.#result);
   }
 }
