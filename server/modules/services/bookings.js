@@ -48,7 +48,8 @@ async function saveBooking(ctx, booking, changes) {
 /** Moves a booking on, and tells the side that did not. */
 export async function setStatus(ctx, booking, status, side) {
   const saved = await saveBooking(ctx, booking, { status });
-  const [userId, link] = side === 'provider' ? [booking.customerId, '/bookings'] : [booking.providerId, '/provider'];
+  const [userId, page] = side === 'provider' ? [booking.customerId, '/bookings'] : [booking.providerId, '/provider'];
+  const link = `${page}?tab=${OPEN_BOOKING_STATUSES.includes(status) ? 'open' : 'past'}`;
   const params = { name: booking[side].name, title: booking.title };
   await notify(ctx, [userId], { module: 'services', kind: 'booking_update', code: `booking.${status}`, params, link });
   return saved;
