@@ -12,9 +12,18 @@ const IN_NAIROBI = { permissions: ['geolocation'], geolocation: { latitude: NAIR
 const picture = async () => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
 
 test('acceptance 6: a verified provider is listed before an unverified one with a higher rating', async () => {
-  const [customer, verified, better] = [await server.signIn(), await server.signIn({ name: 'Wafula' }), await server.signIn({ name: 'Kiprop' })];
+  const [customer, verified, better] = [
+    await server.signIn(),
+    await server.signIn({ name: 'Wafula' }),
+    await server.signIn({ name: 'Kiprop' }),
+  ];
   await earnStars(better, await offer(better, { title: 'Beds and tables', category: 'carpentry' }), customer, 5);
-  await earnStars(verified, await offer(verified, { title: 'Doors and tables', category: 'carpentry', lat: -1.4 }), customer, 3);
+  await earnStars(
+    verified,
+    await offer(verified, { title: 'Doors and tables', category: 'carpentry', lat: -1.4 }),
+    customer,
+    3,
+  );
   await verify(verified, moderator);
 
   const phone = await open(customer, '/market', IN_NAIROBI);
@@ -84,7 +93,10 @@ test('a new provider offers a service, is turned down with a reason, and is veri
   await phone.shot('provider-console');
 
   await phone.tap(/^Get verified/);
-  for (const [verdict, outcome] of [['reject', 'Not accepted: Too dark to read'], ['approve', 'You are verified']]) {
+  for (const [verdict, outcome] of [
+    ['reject', 'Not accepted: Too dark to read'],
+    ['approve', 'You are verified'],
+  ]) {
     await phone.tap('Add a document');
     await phone.pickFiles(() => phone.tap('Choose from gallery'), await picture());
     await phone.sees('Photo 1');
@@ -173,7 +185,13 @@ test('Wi-Fi zones are listed by distance, named on a grocer’s page, and found 
   await phone.page.context().setGeolocation({ latitude: -1.3, longitude: 36.7862 });
   await phone.tap('Update');
   await phone.sees('230 m');
-  assert.match(await phone.page.getByRole('button', { name: / Market/ }).first().innerText(), /Toi Market/);
+  assert.match(
+    await phone.page
+      .getByRole('button', { name: / Market/ })
+      .first()
+      .innerText(),
+    /Toi Market/,
+  );
   await phone.tap(/Toi Market/);
   await phone.sees('230 m south of you');
   await phone.shot('wifi-directions');

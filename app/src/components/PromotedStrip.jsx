@@ -10,7 +10,11 @@ const PromotedStrip = ({ items }) => {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow gap-2 px-4 py-2">
       {items.map(({ id, start, title, note, onPress }) => (
-        <Touchable key={id} onPress={onPress} className="w-72 grow flex-row items-center gap-3 rounded-card bg-tint p-3">
+        <Touchable
+          key={id}
+          onPress={onPress}
+          className="w-72 grow flex-row items-center gap-3 rounded-card bg-tint p-3"
+        >
           {start}
           <View className="flex-1">
             <Text variant="meta" color="onTint">

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { deviceName } from '../helpers/device-name';
 import { createLimiter } from '../helpers/limiter';
 import { readEndedTokens, useSession, writeEndedTokens } from '../repository/session';
 import { deviceStorage } from '../repository/storage';
@@ -31,7 +32,7 @@ export const useRequestCode = () => useMutation({ mutationFn: (address) => api.p
 export const useVerifyCode = () =>
   useMutation({
     mutationFn: async (attempt) => {
-      const { user, token } = await api.post('/auth/verify', attempt);
+      const { user, token } = await api.post('/auth/verify', { ...attempt, device: deviceName() });
       await beginSession({ user, token });
       return user;
     },

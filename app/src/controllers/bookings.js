@@ -7,4 +7,5 @@ export const useBookings = (as, open) => useList('bookings', '/bookings', { para
 export const useRequestBooking = () => useAction('bookings', (request) => api.post('/bookings', request));
 
 /** Takes `accept`, `complete` or `cancel`. */
-export const useBookingStep = (id, options) => useAction('bookings', (step) => api.post(`/bookings/${id}/${step}`), options);
+export const useBookingStep = (id, options) =>
+  useAction('bookings', (step) => api.post(`/bookings/${id}/${step}`), options);

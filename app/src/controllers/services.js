@@ -5,7 +5,8 @@ import { upload } from './uploads';
 
 export const useDirectory = (params) => useList(['services', 'ratings'], '/services', { params });
 
-export const usePromotedServices = (params) => useResource('services', '/services/promoted', { params }).data?.items ?? [];
+export const usePromotedServices = (params) =>
+  useResource('services', '/services/promoted', { params }).data?.items ?? [];
 
 export const useService = (id) => useResource('services', id && `/services/${id}`);
 
@@ -20,7 +21,8 @@ export const useSaveService = (id) =>
     onSuccess: refreshMe,
   });
 
-export const useRemoveService = (id, onSuccess) => useAction('services', () => api.delete(`/services/${id}`), { onSuccess });
+export const useRemoveService = (id, onSuccess) =>
+  useAction('services', () => api.delete(`/services/${id}`), { onSuccess });
 
 // Another try after a dropped signal sends only the files that have not arrived.
 const uploadedUrls = new WeakMap();

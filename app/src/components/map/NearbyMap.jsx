@@ -16,7 +16,14 @@ const NearbyMap = ({ items, icon, country, onOpen }) => {
   const pin = useKnownPosition();
   const markers = items
     .filter((item) => distanceKm(items[0], item) < NEIGHBOURHOOD_KM)
-    .map((item) => ({ id: item.id, lat: item.lat, lng: item.lng, label: item.name, icon, onPress: () => onOpen(item) }));
+    .map((item) => ({
+      id: item.id,
+      lat: item.lat,
+      lng: item.lng,
+      label: item.name,
+      icon,
+      onPress: () => onOpen(item),
+    }));
   const me = pin ? [{ id: 'me', ...pin, label: t('map.you'), icon: 'person' }] : [];
 
   return (

@@ -11,3 +11,7 @@ export const describePin = (pin, nearest) => {
   const direction = t(`geo.compass.${compassPoint(nearest, pin)}`);
   return t('map.from', { distance: formatDistance(nearest.distanceKm), direction, place: nearest.name });
 };
+
+/** "Thika · 38 km", for a farm or a service in a list. */
+export const whereIs = ({ area, distanceKm }) =>
+  [area, distanceKm !== undefined && formatDistance(Math.max(CLOSE_KM, distanceKm))].filter(Boolean).join(' · ');

@@ -24,7 +24,12 @@ const Farm = ({ route: { params }, navigation }) => {
   });
 
   const footer = isMine ? (
-    <Button variant="tint" icon="create-outline" title={t('farms.edit')} onPress={() => navigation.navigate('FarmEditor', { id: params.id })} />
+    <Button
+      variant="tint"
+      icon="create-outline"
+      title={t('farms.edit')}
+      onPress={() => navigation.navigate('FarmEditor', { id: params.id })}
+    />
   ) : (
     <Button icon="chatbubble-outline" title={t('farms.contact')} loading={contact.isPending} onPress={contact.mutate} />
   );
@@ -38,7 +43,12 @@ const Farm = ({ route: { params }, navigation }) => {
               <View className="flex-row flex-wrap gap-2">
                 {farm.produce.map((crop) =>
                   crop === farm.promotedProduce ? (
-                    <Tag key={crop} tone="tint" icon="megaphone-outline" label={joinFacts(crop, t('promotion.label'))} />
+                    <Tag
+                      key={crop}
+                      tone="tint"
+                      icon="megaphone-outline"
+                      label={joinFacts(crop, t('promotion.label'))}
+                    />
                   ) : (
                     <Tag key={crop} label={crop} />
                   ),

@@ -62,7 +62,13 @@ const FarmForm = ({ farm }) => {
       save={save}
       removal={farm && { label: t('farms.remove'), message: t('farms.removeHint'), run: remove.mutateAsync }}
     >
-      <FormField form={form} name="name" label={t('farms.form.name')} autoCapitalize="words" maxLength={FARM_LIMITS.nameLength} />
+      <FormField
+        form={form}
+        name="name"
+        label={t('farms.form.name')}
+        autoCapitalize="words"
+        maxLength={FARM_LIMITS.nameLength}
+      />
       <FormField
         form={form}
         name="produce"

@@ -59,7 +59,10 @@ const Farms = ({ navigation }) => {
         query={farms}
         header={header}
         renderItem={({ item }) => <FarmRow farm={item} onPress={() => open(item)} />}
-        empty={{ icon: 'leaf-outline', ...(q ? { message: t('farms.noneMatch') } : { message: t('farms.none'), action: add }) }}
+        empty={{
+          icon: 'leaf-outline',
+          ...(q ? { message: t('farms.noneMatch') } : { message: t('farms.none'), action: add }),
+        }}
       />
     </Screen>
   );

@@ -3,13 +3,16 @@ import { ScrollView, View } from 'react-native';
 import { formatPhone } from '../../../../domain/phone.js';
 import Avatar from '../../components/Avatar';
 import { confirm } from '../../components/dialogs';
+import Icon from '../../components/Icon';
 import InboxButton from '../../components/notifications/InboxButton';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import Tile from '../../components/Tile';
+import Touchable from '../../components/Touchable';
 import { signOut, useUnsentCount } from '../../controllers/accounts';
 import { useMe } from '../../repository/session';
+import BlockedNotice from '../profile/BlockedNotice';
 import { ROWS, TILES } from './entries';
 import Preferences from './Preferences';
 
@@ -29,8 +32,13 @@ const More = ({ navigation }) => {
 
   return (
     <Screen title={t('tabs.more')} start={null} actions={<InboxButton />}>
+      <BlockedNotice me={me} />
       <ScrollView contentContainerClassName="pb-4">
-        <View className="flex-row items-center gap-4 p-4">
+        <Touchable
+          label={t('profile.title')}
+          onPress={() => navigation.navigate('Profile')}
+          className="flex-row items-center gap-4 p-4"
+        >
           <Avatar name={me.name} url={me.photoUrl} size={64} />
           <View className="flex-1">
             <Text variant="header" numberOfLines={2}>
@@ -38,7 +46,8 @@ const More = ({ navigation }) => {
             </Text>
             <Text color="secondary">{me.phone ? formatPhone(me.phone) : me.email}</Text>
           </View>
-        </View>
+          <Icon name="chevron-forward" size={18} color="idle" />
+        </Touchable>
         <View className="flex-row flex-wrap gap-y-4 border-b border-hairline px-2 pb-4">
           {forMe(TILES).map((entry) => (
             <Tile

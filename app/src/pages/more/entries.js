@@ -5,11 +5,13 @@ export const TILES = [
   { icon: 'storefront-outline', label: 'myStall.title', route: 'MyStall' },
   { icon: 'document-text-outline', label: 'notes.mine', route: 'Notes' },
   { icon: 'people-outline', label: 'communities.title', route: 'Communities' },
+  { icon: 'wifi-outline', label: 'wifiZones.title', route: 'WifiZones' },
 ];
 
 /** Settings and the like, as rows. */
 export const ROWS = [
   { icon: 'receipt-outline', label: 'orders.mine', route: 'Orders' },
+  { icon: 'calendar-outline', label: 'bookings.mine', route: 'Bookings' },
   { icon: 'notifications-outline', label: 'notifications.title', route: 'NotificationSettings' },
   { icon: 'ban-outline', label: 'chat.blockedPeople', route: 'BlockedPeople' },
   { icon: 'flag-outline', label: 'myReports.title', route: 'MyReports' },

@@ -3,7 +3,9 @@ import Notice from '../../components/Notice';
 
 const BlockedNotice = ({ me }) => {
   const { t } = useTranslation();
-  return me.isBlocked && <Notice tone="warning" icon="ban-outline" message={t('errors.account_blocked')} className="" />;
+  return (
+    me.isBlocked && <Notice tone="warning" icon="ban-outline" message={t('errors.account_blocked')} className="" />
+  );
 };
 
 export default BlockedNotice;

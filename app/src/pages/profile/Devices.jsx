@@ -29,7 +29,13 @@ const Devices = () => {
           isCurrent ? (
             <Tag tone="tint" label={t('profile.thisDevice')} className="self-center" />
           ) : (
-            <Button small variant="quiet" title={t('more.signOut')} loading={signOut.isPending && signOut.variables === id} onPress={ask} />
+            <Button
+              small
+              variant="quiet"
+              title={t('more.signOut')}
+              loading={signOut.isPending && signOut.variables === id}
+              onPress={ask}
+            />
           )
         }
       />

@@ -11,15 +11,30 @@ const MyData = () => {
   const deleteAccount = useDeleteAccount({ onError: toastError });
 
   const askToDelete = async () => {
-    const question = { title: t('profile.deleteTitle'), message: t('profile.deleteHint'), action: t('profile.deleteForGood') };
+    const question = {
+      title: t('profile.deleteTitle'),
+      message: t('profile.deleteHint'),
+      action: t('profile.deleteForGood'),
+    };
     if (await confirm({ ...question, destructive: true })) deleteAccount.mutate();
   };
   const whileRunning = ({ isPending }) => ({ disabled: isPending, end: isPending ? <Spinner /> : null });
 
   return (
     <>
-      <Row icon="download-outline" title={t('profile.export')} onPress={() => exportData.mutate()} {...whileRunning(exportData)} />
-      <Row destructive icon="trash-outline" title={t('profile.delete')} onPress={askToDelete} {...whileRunning(deleteAccount)} />
+      <Row
+        icon="download-outline"
+        title={t('profile.export')}
+        onPress={() => exportData.mutate()}
+        {...whileRunning(exportData)}
+      />
+      <Row
+        destructive
+        icon="trash-outline"
+        title={t('profile.delete')}
+        onPress={askToDelete}
+        {...whileRunning(deleteAccount)}
+      />
     </>
   );
 };

@@ -34,10 +34,25 @@ const Profile = ({ navigation }) => {
       <BlockedNotice me={me} />
       <ScrollView contentContainerClassName="pb-4">
         <ProfileHead
-          avatar={<EditableAvatar label={t('profile.changePhoto')} name={me.name} url={photoUrl} size={80} onChange={setPhoto.mutate} />}
+          avatar={
+            <EditableAvatar
+              label={t('profile.changePhoto')}
+              name={me.name}
+              url={photoUrl}
+              size={80}
+              onChange={setPhoto.mutate}
+            />
+          }
           name={me.name}
           note={joinFacts(me.phone && formatPhone(me.phone), me.email)}
-          end={<Button small variant="quiet" title={t('profile.changeName')} onPress={() => openSheet(NameSheet, { name: me.name })} />}
+          end={
+            <Button
+              small
+              variant="quiet"
+              title={t('profile.changeName')}
+              onPress={() => openSheet(NameSheet, { name: me.name })}
+            />
+          }
         />
         <SectionTitle title={t('profile.work')} />
         <Roles me={me} />
@@ -58,7 +73,11 @@ const Profile = ({ navigation }) => {
           />
         )}
         <Preferences me={me} />
-        <Row icon="phone-portrait-outline" title={t('profile.devices')} onPress={() => navigation.navigate('Devices')} />
+        <Row
+          icon="phone-portrait-outline"
+          title={t('profile.devices')}
+          onPress={() => navigation.navigate('Devices')}
+        />
         <MyData />
       </ScrollView>
       {sheet}

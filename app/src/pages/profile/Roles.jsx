@@ -21,7 +21,11 @@ const Roles = ({ me }) => {
         icon={ways.icon}
         title={t(`profile.roles.${role}.${way}`)}
         label={t(`profile.roles.${role}.${way}`)}
-        end={way === 'run' ? <Tag tone="tint" label={t(`profile.roles.${role}.name`)} className="self-center" /> : undefined}
+        end={
+          way === 'run' ? (
+            <Tag tone="tint" label={t(`profile.roles.${role}.name`)} className="self-center" />
+          ) : undefined
+        }
         onPress={() => navigation.navigate(...ways[way])}
       />
     );

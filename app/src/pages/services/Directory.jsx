@@ -35,7 +35,10 @@ const Directory = ({ navigation }) => {
       />
       {lat !== undefined && (
         <Chips
-          options={DISTANCES_KM.map((km) => ({ value: km, label: km ? formatDistance(km) : t('services.anyDistance') }))}
+          options={DISTANCES_KM.map((km) => ({
+            value: km,
+            label: km ? formatDistance(km) : t('services.anyDistance'),
+          }))}
           value={filters.withinKm}
           onChange={(withinKm) => setFilters({ ...filters, withinKm })}
         />
@@ -67,12 +70,25 @@ const Directory = ({ navigation }) => {
       title={t('services.title')}
       actions={
         <>
-          <IconButton icon="calendar-outline" label={t('bookings.mine')} onPress={() => navigation.navigate('Bookings')} />
-          <IconButton icon="briefcase-outline" label={t('services.mine')} onPress={() => navigation.navigate('ProviderConsole')} />
+          <IconButton
+            icon="calendar-outline"
+            label={t('bookings.mine')}
+            onPress={() => navigation.navigate('Bookings')}
+          />
+          <IconButton
+            icon="briefcase-outline"
+            label={t('services.mine')}
+            onPress={() => navigation.navigate('ProviderConsole')}
+          />
         </>
       }
     >
-      <PagedList query={services} header={header} renderItem={renderService} empty={{ icon: 'construct-outline', ...empty }} />
+      <PagedList
+        query={services}
+        header={header}
+        renderItem={renderService}
+        empty={{ icon: 'construct-outline', ...empty }}
+      />
     </Screen>
   );
 };

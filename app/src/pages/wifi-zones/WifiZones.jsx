@@ -36,7 +36,12 @@ const WifiZones = () => {
 
   return (
     <Screen title={t('wifiZones.title')}>
-      <PagedList query={zones} header={header} renderItem={renderZone} empty={{ icon: 'wifi-outline', message: t('wifiZones.none') }} />
+      <PagedList
+        query={zones}
+        header={header}
+        renderItem={renderZone}
+        empty={{ icon: 'wifi-outline', message: t('wifiZones.none') }}
+      />
       {sheet}
     </Screen>
   );

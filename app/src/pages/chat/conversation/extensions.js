@@ -1,6 +1,7 @@
 import CallButtons from '../../calls/CallButtons';
 import CallRecord from '../../calls/CallRecord';
 import { MARKET_CARDS, OFFER_ATTACHMENT, OPENING_PRODUCT } from '../../orders/chat/in-chat';
+import Booking from '../../services/bookings/Booking';
 import { CALCULATOR, MAKE_TASK, TASK_CARDS, TASK_TABS } from '../../tasks/in-chat';
 
 // What other modules add to a conversation. A `label` is a string's key; `show` may leave an entry out.
@@ -21,7 +22,7 @@ export const ATTACHMENTS = [OFFER_ATTACHMENT, CALCULATOR];
 export const MESSAGE_ACTIONS = [MAKE_TASK];
 
 /** By `card.type`, a component of `{data, message, isOwn}`. It is drawn in a box with a white ground, 248 wide. */
-export const CARDS = { ...TASK_CARDS, ...MARKET_CARDS };
+export const CARDS = { ...TASK_CARDS, ...MARKET_CARDS, booking: Booking };
 
 /** By `message.kind`, for the kinds that chat does not draw itself: a component of `{message, isOwn}`, in a bubble. */
 export const MESSAGE_KINDS = { call: CallRecord };

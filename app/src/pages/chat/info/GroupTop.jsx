@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import EditableAvatar from '../../../components/EditableAvatar';
 import Row from '../../../components/Row';
 import SectionTitle from '../../../components/SectionTitle';
 import SwitchRow from '../../../components/SwitchRow';
@@ -10,7 +11,6 @@ import Tile from '../../../components/Tile';
 import { updateGroup } from '../../../controllers/chat/groups';
 import { toastError } from '../../../helpers/toast';
 import ChatAvatar from '../ChatAvatar';
-import GroupPhoto from '../GroupPhoto';
 import ChatSettings from './ChatSettings';
 import InviteLink from './InviteLink';
 import RenameGroup from './RenameGroup';
@@ -26,8 +26,10 @@ const GroupTop = ({ chat, openSheet, onLeave, children }) => {
     <>
       <View className="items-center gap-3 p-4">
         {chat.isAdmin ? (
-          <GroupPhoto
-            title={chat.title}
+          <EditableAvatar
+            label={t('chat.groupPhoto')}
+            icon="people"
+            name={chat.title}
             url={photoUri}
             size={96}
             onChange={(uri) => update.mutate({ photoUri: uri })}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CHAT_LIMITS } from '../../../../../domain/limits/chat.js';
 import Button from '../../../components/Button';
+import EditableAvatar from '../../../components/EditableAvatar';
 import FormField from '../../../components/FormField';
 import Screen from '../../../components/Screen';
 import { useLeaveGuard } from '../../../components/use-leave-guard';
 import { createGroup } from '../../../controllers/chat/groups';
 import { toastError } from '../../../helpers/toast';
 import { GROUP_RULES } from '../group-rules';
-import GroupPhoto from '../GroupPhoto';
 import MemberChooser from './MemberChooser';
 
 const NewGroup = ({ navigation }) => {
@@ -32,7 +32,13 @@ const NewGroup = ({ navigation }) => {
       footer={<Button title={t('chat.createGroup')} loading={form.isSubmitting} onPress={form.submitForm} />}
     >
       <View className="flex-row items-center gap-4 border-b border-hairline p-4">
-        <GroupPhoto url={photoUri} size={68} onChange={(uri) => form.setFieldValue('photoUri', uri)} />
+        <EditableAvatar
+          label={t('chat.groupPhoto')}
+          icon="people"
+          url={photoUri}
+          size={68}
+          onChange={(uri) => form.setFieldValue('photoUri', uri)}
+        />
         <FormField
           form={form}
           name="title"

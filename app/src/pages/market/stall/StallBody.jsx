@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Directions from '../../../components/map/Directions';
 import PagedList from '../../../components/PagedList';
 import ProductRow from '../../../components/product/ProductRow';
 import Reviews from '../../../components/ratings/Reviews';
 import SectionTitle from '../../../components/SectionTitle';
 import Text from '../../../components/Text';
 import TextTabs from '../../../components/TextTabs';
+import { useSheet } from '../../../components/use-sheet';
 import { useStallProducts } from '../../../controllers/discovery';
+import GalleryViewer from '../../gallery/GalleryViewer';
 import Artwork from './Artwork';
-import Directions from './Directions';
 import LinkedStall from './LinkedStall';
 import StallHead from './StallHead';
 import StallTerms from './StallTerms';
@@ -19,6 +21,8 @@ const StallBody = ({ stall }) => {
   const isArtist = stall.category === 'artist';
   const products = useStallProducts(stall.id);
   const [tab, setTab] = useState('goods');
+  const [viewer, openViewer] = useSheet();
+  const view = (first) => openViewer(GalleryViewer, { products: products.items, first });
 
   const tabs = [
     { value: 'goods', label: t(isArtist ? 'discovery.gallery' : 'discovery.products') },
@@ -43,7 +47,7 @@ const StallBody = ({ stall }) => {
     about: () => (
       <>
         {Boolean(stall.description) && <Text className="px-4 py-2">{stall.description}</Text>}
-        <Directions stall={stall} />
+        <Directions type="stall" to={stall} icon="storefront" landmark={stall.landmark} />
         <StallTerms stall={stall} />
       </>
     ),
@@ -53,6 +57,7 @@ const StallBody = ({ stall }) => {
       <StallHead stall={stall} />
       <TextTabs tabs={tabs} value={tab} onChange={setTab} />
       <View>{panels[tab]?.()}</View>
+      {viewer}
     </View>
   );
 
@@ -63,7 +68,7 @@ const StallBody = ({ stall }) => {
       header={header}
       initialNumToRender={6}
       renderItem={({ item }) =>
-        item.isArtwork ? <Artwork product={item} /> : <ProductRow product={item} stall={stall} />
+        item.isArtwork ? <Artwork product={item} onView={view} /> : <ProductRow product={item} stall={stall} />
       }
       empty={{ icon: 'basket-outline', message: t('discovery.noProducts') }}
       contentContainerStyle={{ paddingBottom: 8 }}

@@ -16,6 +16,7 @@ import { useKnownPosition } from '../../../controllers/position';
 import { toastError } from '../../../helpers/toast';
 import { useDataSaver } from '../../../repository/device-settings';
 import { useMe } from '../../../repository/session';
+import ZoneNearby from '../../wifi-zones/ZoneNearby';
 import { CATEGORY_ICONS, distanceTo, joinFacts, openingOf } from '../stall-facts';
 
 const StallHead = ({ stall }) => {
@@ -60,6 +61,7 @@ const StallHead = ({ stall }) => {
             <Tag icon="checkmark-circle-outline" tone="tint" label={t('discovery.pricesChecked')} />
           )}
         </View>
+        <ZoneNearby stall={stall} />
         {isMine ? (
           <Button
             small

@@ -63,7 +63,12 @@ const Booking = ({ data: booking, className = 'p-3' }) => {
       )}
       {mayRate && <Button small icon="star-outline" title={t('bookings.rate')} onPress={() => setRating(true)} />}
       {(mayRate || isRating) && (
-        <RateSheet visible={isRating} onClose={() => setRating(false)} sourceId={booking.id} name={booking.provider?.name || booking.title} />
+        <RateSheet
+          visible={isRating}
+          onClose={() => setRating(false)}
+          sourceId={booking.id}
+          name={booking.provider?.name || booking.title}
+        />
       )}
     </View>
   );

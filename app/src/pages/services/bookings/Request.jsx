@@ -69,7 +69,11 @@ const Request = ({ route: { params }, navigation }) => {
                 max={addDays(today, SERVICE_LIMITS.daysAhead - 1)}
                 onChange={(day) => form.setFieldValue('day', day)}
               />
-              <TimeField label={t('bookings.time')} value={form.values.time} onChange={(time) => form.setFieldValue('time', time)} />
+              <TimeField
+                label={t('bookings.time')}
+                value={form.values.time}
+                onChange={(time) => form.setFieldValue('time', time)}
+              />
             </View>
           </Field>
           <FormField

@@ -29,11 +29,19 @@ const Credentials = () => {
   const title = t('credentials.title');
 
   const add = async () => {
-    const pdf = { icon: 'document-outline', label: t('credentials.choosePdf'), onPress: () => pickPdf().catch(toastError) };
+    const pdf = {
+      icon: 'document-outline',
+      label: t('credentials.choosePdf'),
+      onPress: () => pickPdf().catch(toastError),
+    };
     const chosen = await choosePhotos({ limit: room, moreItems: [pdf] });
     setFiles((before) => [...before, ...chosen].slice(0, SERVICE_LIMITS.credentials));
   };
-  const submit = () => send.mutateAsync(files).then(() => setFiles([]), () => {});
+  const submit = () =>
+    send.mutateAsync(files).then(
+      () => setFiles([]),
+      () => {},
+    );
   const footer = (
     <>
       <Refusal error={send.error} />
@@ -55,16 +63,35 @@ const Credentials = () => {
         ) : (
           <Screen scroll title={title} footer={footer}>
             {verification === 'rejected' && (
-              <Notice tone="warning" message={rejectionReason ? t('credentials.reason', { reason: rejectionReason }) : t('credentials.rejected.title')} />
+              <Notice
+                tone="warning"
+                message={
+                  rejectionReason
+                    ? t('credentials.reason', { reason: rejectionReason })
+                    : t('credentials.rejected.title')
+                }
+              />
             )}
             <Text>{t('credentials.intro')}</Text>
             <Notice icon="lock-closed-outline" message={t('credentials.private')} />
             {files.map((file, index) => (
               <Row
                 key={file.uri}
-                start={<Picture url={file.name ? null : file.uri} icon="document-outline" className="h-14 w-14 rounded-field" />}
+                start={
+                  <Picture
+                    url={file.name ? null : file.uri}
+                    icon="document-outline"
+                    className="h-14 w-14 rounded-field"
+                  />
+                }
                 title={file.name ?? t('credentials.photo', { number: index + 1 })}
-                end={<IconButton icon="close" label={t('common.remove')} onPress={() => setFiles(files.filter((each) => each !== file))} />}
+                end={
+                  <IconButton
+                    icon="close"
+                    label={t('common.remove')}
+                    onPress={() => setFiles(files.filter((each) => each !== file))}
+                  />
+                }
                 className="-mx-4 -my-2"
               />
             ))}

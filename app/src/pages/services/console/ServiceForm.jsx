@@ -79,7 +79,12 @@ const ServiceForm = ({ service }) => {
         maxLength={SERVICE_LIMITS.titleLength}
       />
       <Field label={t('services.form.category')} error={errorOf('category')}>
-        <Chips wrap options={categoryOptions()} value={form.values.category} onChange={(value) => form.setFieldValue('category', value)} />
+        <Chips
+          wrap
+          options={categoryOptions()}
+          value={form.values.category}
+          onChange={(value) => form.setFieldValue('category', value)}
+        />
       </Field>
       <LocationField
         country={market.country}
@@ -89,7 +94,13 @@ const ServiceForm = ({ service }) => {
         onChange={(pin) => form.setFieldValue('pin', pin)}
       />
       <PriceField form={form} name="price" stall={market} label={t('services.form.price')} />
-      <FormField form={form} name="description" multiline label={t('services.form.description')} maxLength={SERVICE_LIMITS.descriptionLength} />
+      <FormField
+        form={form}
+        name="description"
+        multiline
+        label={t('services.form.description')}
+        maxLength={SERVICE_LIMITS.descriptionLength}
+      />
       <SwitchRow
         icon="megaphone-outline"
         title={t('services.form.promote')}

@@ -7,6 +7,7 @@ import { hoursLabel } from '../../../../../domain/product-words.js';
 import Notice from '../../../components/Notice';
 import ReachableOffer from '../../../components/notifications/ReachableOffer';
 import Picture from '../../../components/Picture';
+import Row from '../../../components/Row';
 import SwitchRow from '../../../components/SwitchRow';
 import Tile from '../../../components/Tile';
 import { useOrderSummary } from '../../../controllers/orders';
@@ -57,6 +58,17 @@ const Overview = ({ stall, products, isLive }) => {
         />
         <Tile icon="eye-outline" label={t('myStall.preview')} {...whenLive('Stall', { stallId: stall.id })} />
       </View>
+      {stall.category === 'artist' && (
+        <Row
+          icon="color-palette-outline"
+          title={t('gallery.title')}
+          subtitle={t('gallery.hint')}
+          {...whenLive('GalleryEditor')}
+        />
+      )}
+      {stall.category === 'frame_maker' && (
+        <Row icon="color-palette-outline" title={t('gallery.artists')} {...whenLive('LinkedArtists')} />
+      )}
       {!stall.isListed && <Notice tone="warning" message={t('myStall.delisted')} className="mx-4 rounded-card" />}
       {isLive && <ReachableOffer className="mx-4 rounded-card" />}
       <Unsent isLive={isLive} />

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Avatar from '../../components/Avatar';
-import { choosePhotos } from '../../components/choose-photos';
-import Icon from '../../components/Icon';
-import Touchable from '../../components/Touchable';
+import Avatar from './Avatar';
+import { choosePhotos } from './choose-photos';
+import Icon from './Icon';
+import Touchable from './Touchable';
 
-/** A group's picture, which a tap changes. `onChange` gets a file's address, or null to remove it. */
-const GroupPhoto = ({ title, url, size, onChange }) => {
+/** An Avatar that a tap changes. `onChange` gets a file's address, or null to remove it. */
+const EditableAvatar = ({ label, url, onChange, ...avatar }) => {
   const { t } = useTranslation();
   const choose = async () => {
     const remove = {
@@ -19,8 +19,8 @@ const GroupPhoto = ({ title, url, size, onChange }) => {
     if (photo) onChange(photo.uri);
   };
   return (
-    <Touchable label={t('chat.groupPhoto')} onPress={choose}>
-      <Avatar name={title} url={url} icon="people" size={size} />
+    <Touchable label={label} onPress={choose}>
+      <Avatar url={url} {...avatar} />
       <View className="absolute -bottom-1 -end-1 h-8 w-8 items-center justify-center rounded-full border-2 border-surface bg-primary">
         <Icon name="camera" size={15} color="onPrimary" />
       </View>
@@ -28,4 +28,4 @@ const GroupPhoto = ({ title, url, size, onChange }) => {
   );
 };
 
-export default GroupPhoto;
+export default EditableAvatar;
