@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
+import { countryPack } from '../../../domain/countries.js';
 import { distanceKm, snapToGrid } from '../../../domain/geo.js';
 import { CORE_LIMITS } from '../../../domain/limits/core.js';
 import { useMe } from '../repository/session';
@@ -7,6 +8,7 @@ import { useKnownPosition } from './position';
 import { useResource } from './queries';
 
 const WALKING_KM = 0.5;
+const FARTHEST_KM = 1500;
 
 /**
  * The hundred nearest zones, as `items`. They are kept under one key and sorted on the phone, so that the list still
@@ -14,7 +16,9 @@ const WALKING_KM = 0.5;
  */
 export const useWifiZones = () => {
   const pin = useKnownPosition();
-  const params = { country: useMe().country, ...(pin && snapToGrid(pin)), limit: CORE_LIMITS.maxPageSize };
+  const { country } = useMe();
+  const centre = pin ? snapToGrid(pin) : countryPack(country).centre;
+  const params = { lat: centre.lat, lng: centre.lng, withinKm: FARTHEST_KM, limit: CORE_LIMITS.maxPageSize };
   const query = useResource('places', '/wifi-zones', { queryFn: () => api.get('/wifi-zones', params) });
 
   const { data, refetch } = query;
