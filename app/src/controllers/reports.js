@@ -1,8 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import { api } from './client';
-import { useAction, useList } from './queries';
+import { refresh, useList } from './queries';
 
-// A third report hides its target, so the list that it was made from is fetched again too.
 export const useReport = () =>
-  useAction(['moderation', 'feed', 'communities'], (report) => api.post('/reports', report));
+  useMutation({
+    mutationFn: (report) => api.post('/reports', report),
+    // Not awaited: a third report hides its target, and the row would go before its sheet had said thank you.
+    onSuccess: () => void refresh(['moderation', 'feed', 'communities']),
+  });
 
 export const useMyReports = () => useList('moderation', '/reports');

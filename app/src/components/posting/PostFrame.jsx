@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { formatAgo } from '../../helpers/format';
+import { formatWhen } from '../../helpers/format';
 import { personName } from '../../helpers/person-name';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
@@ -23,8 +23,8 @@ const PostFrame = ({ author, createdAt, onMenu, onOpen, children }) => {
           <Text variant="title" bold numberOfLines={1} className="shrink">
             {personName(author)}
           </Text>
-          <Text variant="meta" numberOfLines={1} className="grow">
-            {formatAgo(createdAt)}
+          <Text variant="meta" className="shrink-0 grow">
+            {formatWhen(createdAt)}
           </Text>
           <IconButton
             icon="ellipsis-horizontal"

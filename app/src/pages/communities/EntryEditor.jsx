@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { needsApproval } from '../../../../domain/communities.js';
 import Button from '../../components/Button';
@@ -41,8 +41,9 @@ const EntryEditor = ({ kind, community, entry }) => {
     onSubmit: (values) => save.mutate(values, { onSuccess }),
   });
   const { values } = form;
+  const untouched = useRef(values);
   useEffect(() => {
-    changeDraft(draftName, values);
+    if (values !== untouched.current) changeDraft(draftName, values);
   }, [draftName, values]);
 
   const waits = needsApproval(community.role);

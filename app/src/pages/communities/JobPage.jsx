@@ -13,7 +13,7 @@ import Text from '../../components/Text';
 import { useGoBack } from '../../components/use-go-back';
 import { useOpenChat } from '../../components/use-open-chat';
 import { useCloseJob } from '../../controllers/communities';
-import { formatAgo } from '../../helpers/format';
+import { formatDateTime } from '../../helpers/format';
 import { personName } from '../../helpers/person-name';
 import { toastError } from '../../helpers/toast';
 import { useMe } from '../../repository/session';
@@ -62,7 +62,7 @@ const JobPage = ({ job }) => {
         className="-mx-4 border-y border-hairline"
         start={<Avatar name={poster.name} url={poster.photoUrl} size={40} />}
         title={personName(poster)}
-        subtitle={formatAgo(job.createdAt)}
+        subtitle={formatDateTime(job.createdAt)}
       />
       {!isMine && <Notice icon="shield-checkmark-outline" message={t('communities.job.caution')} />}
       {sheet}

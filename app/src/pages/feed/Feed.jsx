@@ -1,7 +1,8 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MINUTE } from '../../../../domain/durations.js';
 import CountryPill from '../../components/CountryPill';
 import FloatingButton, { FLOATING_ROOM } from '../../components/FloatingButton';
 import IconButton from '../../components/IconButton';
@@ -9,12 +10,14 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import TextTabs from '../../components/TextTabs';
+import { useLatest } from '../../components/use-latest';
 import { reloadFeed, usePosts } from '../../controllers/feed';
 import { useMe } from '../../repository/session';
 import PostRow from './PostRow';
 import TrendingTags from './TrendingTags';
 
 const SORTS = ['recent', 'trending'];
+const FRESH_FOR = 5 * MINUTE;
 
 const Feed = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -36,6 +39,12 @@ const Feed = ({ navigation, route }) => {
     list.current?.scrollToOffset({ offset: 0 });
     reload();
   };
+
+  // Someone who has scrolled past the first page keeps their place instead.
+  const reloadIfOld = useLatest(() => {
+    if (posts.data?.pages.length === 1 && Date.now() - posts.dataUpdatedAt > FRESH_FOR) reload();
+  });
+  useFocusEffect(reloadIfOld);
 
   const header = (
     <View className="border-b border-hairline pb-2 pt-1">

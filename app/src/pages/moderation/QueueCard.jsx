@@ -6,7 +6,7 @@ import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import { formatAgo } from '../../helpers/format';
+import { formatDateTime } from '../../helpers/format';
 import { openPath } from '../../helpers/links';
 import { personName } from '../../helpers/person-name';
 import { contentOf } from './items';
@@ -18,6 +18,9 @@ const QueueCard = ({ item, onJudge, onBlock }) => {
   const { kind, targetType, author, preview, reports, reportCount } = item;
   const Content = contentOf(item);
   const verdicts = verdictsOf(item);
+  const complaints = reports.map(({ reason, note }) =>
+    [t(`report.reasons.${reason}`), note].filter(Boolean).join(' · '),
+  );
   const mayBlock = onBlock && author && !author.isDeleted && !['user', 'order'].includes(targetType);
   const showMenu = () =>
     openMenu({
@@ -42,7 +45,7 @@ const QueueCard = ({ item, onJudge, onBlock }) => {
             {[targetName(targetType), preview.communityName].filter(Boolean).join(' · ')}
           </Text>
           <Text variant="meta">
-            {[author && personName(author), formatAgo(item.createdAt)].filter(Boolean).join(' · ')}
+            {[author && personName(author), formatDateTime(item.createdAt)].filter(Boolean).join(' · ')}
           </Text>
         </View>
         {mayBlock && (
@@ -79,9 +82,9 @@ const QueueCard = ({ item, onJudge, onBlock }) => {
             />
             {item.isHidden && <Tag tone="warning" icon="eye-off-outline" label={t('moderation.hidden')} />}
           </View>
-          {reports.map(({ reason, note }, index) => (
-            <Text key={index} color="secondary">
-              {[t(`report.reasons.${reason}`), note].filter(Boolean).join(' · ')}
+          {[...new Set(complaints)].map((complaint) => (
+            <Text key={complaint} color="secondary">
+              {complaint}
             </Text>
           ))}
         </View>

@@ -12,10 +12,7 @@ const ICONS = {
   rating: 'star-outline',
   user: 'person-outline',
   provider: 'ribbon-outline',
-  service: 'construct-outline',
-  farm: 'leaf-outline',
   video: 'play-circle-outline',
-  channel: 'tv-outline',
   event: 'calendar-outline',
 };
 
