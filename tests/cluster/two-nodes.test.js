@@ -82,6 +82,16 @@ test('a rate limit is shared', async () => {
   await assertRefused(requestCode(a), 429);
 });
 
+test('the anti-bot rules hold for posts sent to both nodes at once', async () => {
+  const user = await signIn(a.url);
+  async function countAccepted(texts) {
+    const posts = texts.map((text, index) => on(index % 2 ? a : b, user).post('/posts', { text }));
+    return (await Promise.allSettled(posts)).filter(({ status }) => status === 'fulfilled').length;
+  }
+  assert.equal(await countAccepted(Array(6).fill('The same words')), 1);
+  assert.equal(await countAccepted(Array.from({ length: 24 }, (_, n) => `Post ${n}`)), 19);
+});
+
 test('a node hears only about its own users', async () => {
   const { ama, amaSocket } = await chatAcrossNodes();
   const redis = new Redis(cluster.redis.url);
