@@ -16,13 +16,14 @@ const indexed = (table, search) => sql`SELECT id FROM ${sql.table(table)} WHERE 
 /** As `@@`, but never through the index. */
 export const matchesRow = (table, search) => sql`ts_match_vq(${sql.ref(`${table}.search`)}, ${search}::tsquery)`;
 
-async function isCommon(ctx, table, search) {
-  const known = commonSearches.get(table + search);
-  if (known !== undefined) return known;
+/** The ids of all that match, or undefined when the search is a common one. */
+async function fewHits(ctx, table, search) {
+  if (commonSearches.get(table + search)) return undefined;
   const { rows } = await sql`WITH hits AS MATERIALIZED (${indexed(table, search)})
-    SELECT FROM hits OFFSET ${COMMON_FROM_ROWS} LIMIT 1`.execute(ctx.db);
-  commonSearches.set(table + search, rows.length > 0);
-  return rows.length > 0;
+    SELECT id FROM hits LIMIT ${COMMON_FROM_ROWS}`.execute(ctx.db);
+  if (rows.length < COMMON_FROM_ROWS) return rows.map(({ id }) => id);
+  commonSearches.set(table + search, true);
+  return undefined;
 }
 
 /**
@@ -31,14 +32,17 @@ async function isCommon(ctx, table, search) {
  */
 export async function findMatching(ctx, { table, search, stalls, rows, ofStall, load }, scope, window) {
   const { offset, limit } = window;
-  if (await isCommon(ctx, table, search)) {
-    const first = pageOfIds(stalls, scope, { limit: (offset + limit) * STALLS_WALKED_A_RESULT });
-    const found = await load(sql`
-      SELECT hit.id FROM unnest(ARRAY(${first})) WITH ORDINALITY AS walked (id, place),
-      LATERAL ${ofStall.where(matchesRow(table, search)).limit(offset + limit)} hit
-      ORDER BY walked.place OFFSET ${offset} LIMIT ${limit}`);
-    if (found.length === limit) return found;
-  }
-  const hits = rows.where(sql`${sql.ref(`${table}.id`)} = ANY(ARRAY(${indexed(table, search)}))`);
-  return load(pageOfIds(hits, scope, window));
+  // Inside ARRAY() their number is hidden from the planner, which then starts from them and not from the stalls.
+  const sorted = (ids) =>
+    load(pageOfIds(rows.where(sql`${sql.ref(`${table}.id`)} = ANY(ARRAY(${ids}))`), scope, window));
+
+  const hits = await fewHits(ctx, table, search);
+  if (hits) return hits.length ? sorted(sql`SELECT unnest(${hits}::uuid[])`) : [];
+
+  // A lateral join keeps the stalls' order, and stops once the page is full. An ORDER BY would read them all.
+  const first = pageOfIds(stalls, scope, { limit: (offset + limit) * STALLS_WALKED_A_RESULT });
+  const found = await load(sql`
+    SELECT hit.id FROM (${first}) walked, LATERAL ${ofStall.where(matchesRow(table, search)).limit(offset + limit)} hit
+    OFFSET ${offset} LIMIT ${limit}`);
+  return found.length === limit ? found : sorted(indexed(table, search));
 }
