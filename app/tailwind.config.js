@@ -1,5 +1,14 @@
 const { PALETTES, RADII } = require('./src/helpers/tokens');
 
+// The app leaves reanimated out (see metro.config.js), and moves things with React Native's own Animated.
+const NEED_REANIMATED = [
+  'animation',
+  'transitionDelay',
+  'transitionDuration',
+  'transitionProperty',
+  'transitionTimingFunction',
+];
+
 const kebab = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 const mapTokens = (tokens, toEntry) => Object.fromEntries(Object.entries(tokens).map(toEntry));
 const variables = (palette) => mapTokens(palette, ([name, colour]) => [`--${kebab(name)}`, colour]);
@@ -7,7 +16,7 @@ const variables = (palette) => mapTokens(palette, ([name, colour]) => [`--${keba
 module.exports = {
   content: ['./App.js', './src/**/*.{js,jsx}'],
   presets: [require('nativewind/preset')],
-  corePlugins: { preflight: false },
+  corePlugins: { preflight: false, ...Object.fromEntries(NEED_REANIMATED.map((name) => [name, false])) },
   theme: {
     colors: {
       transparent: 'transparent',
