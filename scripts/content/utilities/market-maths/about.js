@@ -1,0 +1,83 @@
+// The money in everyday use, as `coins | notes`. Model-made; a currency that is not here gets `other`.
+const MONEY = {
+  AOA: '5 10 20 50 100 | 200 500 1000 2000 5000',
+  BIF: '50 | 100 500 1000 2000 5000 10000',
+  BWP: '0.05 0.1 0.25 0.5 1 2 5 | 10 20 50 100 200',
+  CDF: '| 50 100 200 500 1000 5000 10000 20000',
+  CVE: '1 5 10 20 50 100 | 200 500 1000 2000 5000',
+  DJF: '5 10 20 50 100 250 500 | 1000 2000 5000 10000',
+  DZD: '5 10 20 50 100 200 | 500 1000 2000',
+  EGP: '0.5 1 | 5 10 20 50 100 200',
+  ERN: '0.25 0.5 | 1 5 10 20 50 100',
+  ETB: '1 | 5 10 50 100 200',
+  GHS: '0.1 0.2 0.5 1 2 | 5 10 20 50 100 200',
+  GMD: '1 | 5 10 20 50 100 200',
+  GNF: '| 500 1000 2000 5000 10000 20000',
+  KES: '1 5 10 20 | 50 100 200 500 1000',
+  KMF: '25 50 100 250 | 500 1000 2000 5000 10000',
+  LRD: '5 10 | 20 50 100 500 1000',
+  'LSL SZL ZAR': '0.1 0.2 0.5 1 2 5 | 10 20 50 100 200',
+  LYD: '0.25 0.5 | 1 5 10 20',
+  MAD: '0.5 1 2 5 10 | 20 50 100 200',
+  MGA: '| 100 200 500 1000 2000 5000 10000 20000',
+  MRU: '1 2 5 10 20 | 50 100 200 500 1000',
+  MUR: '1 5 10 20 | 25 50 100 200 500 1000 2000',
+  MWK: '10 | 20 50 100 200 500 1000 2000 5000',
+  MZN: '1 2 5 10 | 20 50 100 200 500 1000',
+  NAD: '0.1 0.5 1 5 | 10 20 50 100 200',
+  NGN: '| 5 10 20 50 100 200 500 1000',
+  RWF: '10 20 50 100 | 500 1000 2000 5000',
+  SCR: '1 5 10 | 25 50 100 500',
+  SDG: '| 100 200 500 1000 2000',
+  SLE: '0.1 0.25 0.5 | 1 2 5 10 20',
+  SOS: '| 500 1000',
+  SSP: '| 10 20 50 100 500 1000',
+  STN: '0.1 0.2 0.5 1 2 | 5 10 20 50 100 200',
+  TND: '0.05 0.1 0.2 0.5 1 2 5 | 10 20 50',
+  TZS: '50 100 200 500 | 1000 2000 5000 10000',
+  UGX: '50 100 200 500 | 1000 2000 5000 10000 20000 50000',
+  'XAF XOF': '5 10 25 50 100 | 500 1000 2000 5000 10000',
+  ZMW: '0.1 0.5 1 2 5 | 10 20 50 100 200',
+  other: '1 2 5 | 10 20 50 100',
+};
+
+const GOODS = ['tomato', 'mango', 'bread', 'fish', 'banana', 'onion', 'pineapple', 'ear-of-corn', 'egg'];
+
+const money = Object.entries(MONEY).flatMap(([codes, pieces]) => {
+  const [coins, notes] = pieces.split('|').map((list) => list.split(' ').filter(Boolean).map(Number));
+  return codes.split(' ').map((code) => [code, { coins, notes }]);
+});
+
+// prettier-ignore
+export default {
+  version: '1.0.0',
+  icon: 'coin',
+  pictures: [...GOODS, 'coin', 'basket', 'abacus', 'chart-increasing'],
+  data: { goods: GOODS, money: Object.fromEntries(money) },
+  title: ['Market maths', 'Calcul du marché', 'Hesabu za sokoni', 'Contas do mercado', 'حساب السوق'],
+  description: ['Practise giving change in your own money, and work out change and profit.', 'Entraînez-vous à rendre la monnaie, et calculez monnaie et bénéfice.', 'Jizoeze kurudisha chenji kwa pesa zako, na ukokotoe chenji na faida.', 'Pratique dar troco na sua moeda e calcule o troco e o lucro.', 'تدرّب على ردّ الباقي بعملتك، واحسب الباقي والربح.'],
+  words: {
+    give: ['Give change', 'Rendre la monnaie', 'Rudisha chenji', 'Dar o troco', 'رُدّ الباقي'],
+    total: ['Add up the basket', 'Le total du panier', 'Jumlisha kikapu', 'Somar o cesto', 'اجمع السلة'],
+    work: ['Work out change', 'Calculer la monnaie', 'Kokotoa chenji', 'Calcular o troco', 'احسب الباقي'],
+    profit: ['Work out profit', 'Calculer le bénéfice', 'Kokotoa faida', 'Calcular o lucro', 'احسب الربح'],
+    price: ['Price', 'Prix', 'Bei', 'Preço', 'السعر'],
+    paid: ['Customer pays', 'Le client donne', 'Mteja analipa', 'O cliente paga', 'يدفع الزبون'],
+    pick: ['Touch the money to give back', 'Touche l’argent à rendre', 'Gusa pesa za kurudisha', 'Toca no dinheiro a devolver', 'المس النقود التي ستردّها'],
+    hand: ['Give {amount}', 'Rendre {amount}', 'Mpe {amount}', 'Dar {amount}', 'أعطِ {amount}'],
+    takeBack: ['Take back {amount}', 'Reprendre {amount}', 'Ondoa {amount}', 'Retirar {amount}', 'استرجع {amount}'],
+    tooLittle: ['Too little. Count up from the price.', 'Pas assez. Compte à partir du prix.', 'Haitoshi. Hesabu kuanzia bei.', 'É pouco. Conta a partir do preço.', 'هذا قليل. عُدّ بدءًا من السعر.'],
+    tooMuch: ['Too much. Take some back.', 'C’est trop. Reprends-en un peu.', 'Imezidi. Ondoa kiasi.', 'É demais. Retira algum.', 'هذا كثير. استرجع بعضه.'],
+    howMuch: ['How much altogether?', 'Combien en tout ?', 'Jumla ni kiasi gani?', 'Quanto é ao todo?', 'كم المجموع؟'],
+    change: ['Change', 'Monnaie à rendre', 'Chenji', 'Troco', 'الباقي'],
+    owed: ['Still to pay', 'Reste à payer', 'Bado kulipa', 'Falta pagar', 'المتبقي للدفع'],
+    rest: ['and {amount} in small change', 'et {amount} en petite monnaie', 'na {amount} za sarafu ndogo', 'e {amount} em trocos', 'و{amount} فكّة'],
+    fill: ['Type a number in each box.', 'Écrivez un nombre dans chaque case.', 'Andika namba katika kila kisanduku.', 'Escreva um número em cada caixa.', 'اكتب عددًا في كل خانة.'],
+    cost: ['What the stock cost, with transport', 'Coût du stock, transport compris', 'Gharama ya mzigo, pamoja na usafiri', 'Custo da mercadoria, com transporte', 'تكلفة البضاعة مع النقل'],
+    pieces: ['How many you sell', 'Nombre vendu', 'Idadi unayouza', 'Quantos vende', 'العدد الذي تبيعه'],
+    each: ['Price of each', 'Prix de l’unité', 'Bei ya kimoja', 'Preço de cada um', 'سعر الواحدة'],
+    gain: ['Profit', 'Bénéfice', 'Faida', 'Lucro', 'الربح'],
+    loss: ['Loss', 'Perte', 'Hasara', 'Prejuízo', 'الخسارة'],
+    even: ['Sell {count} to get your money back.', 'Vendez-en {count} pour retrouver votre mise.', 'Uza {count} ili kurudisha mtaji.', 'Venda {count} para recuperar o dinheiro.', 'بِع {count} لتسترد مالك.'],
+  },
+};
