@@ -2,6 +2,7 @@ const MB = 1024 * 1024;
 
 export const MEDIA_LIMITS = {
   uploadBytes: 25 * MB,
+  videoBytes: 250 * MB,
   picturePixels: 120_000_000,
   pictureSide: 1280,
   // A moderator must be able to read the small print.

@@ -4,6 +4,7 @@ import chat from './chat/index.js';
 import communities from './communities/index.js';
 import farms from './farms/index.js';
 import feed from './feed/index.js';
+import fireplace from './fireplace/index.js';
 import market from './market/index.js';
 import media from './media/index.js';
 import moderation from './moderation/index.js';
@@ -13,6 +14,7 @@ import places from './places/index.js';
 import ratings from './ratings/index.js';
 import services from './services/index.js';
 import tasks from './tasks/index.js';
+import utilities from './utilities/index.js';
 
 // A module imports only those before it.
 export const MODULES = [
@@ -31,4 +33,6 @@ export const MODULES = [
   communities,
   farms,
   feed,
+  fireplace,
+  utilities,
 ];

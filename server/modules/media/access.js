@@ -14,7 +14,7 @@ export const allowMediaReaders = readerRules.add;
 
 export async function canReadMedia(ctx, user, media) {
   if (media.purpose === 'public') return true;
-  if (!user) return false;
+  if (!user || media.purpose === 'video') return false;
   return media.ownerId === user.id || Boolean(await readerRules.get(ctx, media.purpose)?.(ctx, user, media));
 }
 

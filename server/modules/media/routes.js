@@ -9,6 +9,8 @@ import { findMedia, storeMedia, thumbnailKey } from './store.js';
 
 const UPLOAD_FIELDS = s.object({ purpose: s.oneOf(PURPOSES) }, { id: s.id });
 
+const maxBytesFor = ({ purpose }) => (purpose === 'video' ? MEDIA_LIMITS.videoBytes : MEDIA_LIMITS.uploadBytes);
+
 const uploaded = s.record({
   id: s.string,
   url: s.string,
@@ -29,7 +31,7 @@ export function addRoutes(app, ctx) {
     }),
     async (request) => {
       await ctx.limit(MEDIA_LIMITS.uploadsPerUser, request.user.id);
-      const expected = { fields: UPLOAD_FIELDS, maxBytes: MEDIA_LIMITS.uploadBytes };
+      const expected = { fields: UPLOAD_FIELDS, maxBytes: MEDIA_LIMITS.videoBytes, maxBytesFor };
       return withUploadedFile(ctx, request, expected, ({ file, fields }) =>
         storeMedia(ctx, { ...fields, ownerId: request.user.id, file }),
       );
