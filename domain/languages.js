@@ -19,6 +19,9 @@ export const writingOf = (language = DEFAULT_LANGUAGE) => {
 export const LANGUAGES = [
   { code: 'en', name: 'English' },
   { code: 'fr', name: 'Français' },
+  { code: 'sw', name: 'Kiswahili' },
+  { code: 'pt', name: 'Português' },
+  { code: 'ar', name: 'العربية' },
 ].map((language) => ({ ...language, ...writingOf(language.code) }));
 
 export const LANGUAGE_CODES = LANGUAGES.map(({ code }) => code);

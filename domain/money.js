@@ -17,8 +17,17 @@ const spellingKey = (text) =>
     .replace(/[\u0300-\u036f\u064b-\u065f. ]/g, '');
 const keysOf = (spellings) => new Set(spellings.map(spellingKey));
 
-const OWN_SPELLINGS = new Map(COUNTRY_CODES.map((code) => [code, keysOf(countryPack(code).currencySpellings)]));
-const ANY_SPELLING = new Set([...keysOf(FOREIGN_SPELLINGS), ...[...OWN_SPELLINGS.values()].flatMap((own) => [...own])]);
+// Kept by pack, since an operator's spellings arrive as a new one.
+const OWN_SPELLINGS = new WeakMap();
+const ownSpellings = (country) => {
+  const pack = countryPack(country);
+  if (!OWN_SPELLINGS.has(pack)) OWN_SPELLINGS.set(pack, keysOf(pack.currencySpellings));
+  return OWN_SPELLINGS.get(pack);
+};
+const ANY_SPELLING = keysOf([
+  ...FOREIGN_SPELLINGS,
+  ...COUNTRY_CODES.flatMap((code) => countryPack(code).currencySpellings),
+]);
 const POWERS = new Map(
   Object.entries(MULTIPLIERS).flatMap(([power, words]) => words.map((word) => [spellingKey(word), Number(power)])),
 );
@@ -26,14 +35,14 @@ const POWERS = new Map(
 /** What a word beside an amount is in this country: `own` money, a `multiplier`, `foreign` money, or undefined. */
 export const moneyWordKind = (word, country) => {
   const key = spellingKey(word);
-  if (OWN_SPELLINGS.get(country).has(key)) return 'own';
+  if (ownSpellings(country).has(key)) return 'own';
   if (POWERS.has(key)) return 'multiplier';
   return ANY_SPELLING.has(key) && !/^[a-z]$/.test(key) ? 'foreign' : undefined;
 };
 
 /** Reads what stands on one side of the amount: `{power}` for a multiplier or the stall's own money, else `{error}`. */
 const readAffix = (affix, country, side) => {
-  const own = OWN_SPELLINGS.get(country);
+  const own = ownSpellings(country);
   const isOwn = (key) => key === '' || own.has(key) || own.has(key.replace(/^\/[=-]|\/[=-]$|:$/, ''));
   const key = spellingKey(affix);
   for (const [word, power] of POWERS) {

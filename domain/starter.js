@@ -3,23 +3,27 @@ import { GOODS, NAME_LANGUAGES } from '../content/starter/goods.js';
 import { REGION_LISTS } from '../content/starter/regions.js';
 import { UNITS } from '../content/starter/units.js';
 import { countryPack } from './countries.js';
-import { LANGUAGE_CODES } from './languages.js';
+import { DEFAULT_LANGUAGE } from './languages.js';
 import { producePicture } from './pictures.js';
 import { foldForSearch } from './text.js';
 
 const wordIn = (language, words) => words?.[NAME_LANGUAGES.indexOf(language)];
 
+const PHONES_COME_IN = ['en', 'fr'];
+
 // Buyers read these titles, so they are in a language of the country. The seller's setting chooses among those only
-// where the app offers the main one: English on a phone in Cairo says nothing about her customers.
+// where phones come set to the main one: English on a phone in Cairo says nothing about her customers.
 const namingLanguage = ({ languages }, language) => {
   const spoken = languages.filter((code) => NAME_LANGUAGES.includes(code));
-  return spoken.includes(language) && LANGUAGE_CODES.includes(spoken[0]) ? language : spoken[0];
+  return spoken.includes(language) && PHONES_COME_IN.includes(spoken[0]) ? language : (spoken[0] ?? DEFAULT_LANGUAGE);
 };
 
 /** What grocers in a country sell, most sold first: `[{key, title, unit, picture}]`. Empty for an unknown country. */
 export const starterList = (country, language) => {
   const pack = countryPack(country);
   if (!pack) return [];
+  if (pack.starter)
+    return pack.starter.map((good, at) => ({ ...good, key: `own-${at}`, picture: pictureFor(good.title) }));
   const naming = namingLanguage(pack, language);
   const list = COUNTRY_LISTS[country] ?? { items: REGION_LISTS[pack.region] };
   return list.items.map(([key, unit, localName]) => ({

@@ -1,11 +1,10 @@
-// Builds the country packs, their phone numbering plans and their names in each of our languages.
+// Builds the country packs and their phone numbering plans.
 import { createRequire } from 'node:module';
 import { countries } from 'countries-list';
 import currencyCodes from 'currency-codes';
 import examples from 'libphonenumber-js/mobile/examples';
 import general from 'libphonenumber-js/min/metadata';
 import mobile from 'libphonenumber-js/mobile/metadata';
-import { LANGUAGE_CODES } from '../domain/languages.js';
 import { CHOICES } from './countries/choices.js';
 import { writeBuilt } from './write-built.js';
 
@@ -56,10 +55,3 @@ await writeBuilt(
   'domain/data/phone-plans.js',
   `${HEADER}// prettier-ignore\nexport const PHONE_PLANS = ${JSON.stringify(metadata)};`,
 );
-for (const language of LANGUAGE_CODES) {
-  const names = new Intl.DisplayNames(language, { type: 'region' });
-  await writeBuilt(
-    `locales/${language}/countries.json`,
-    JSON.stringify({ countries: mapValues(codes, (code) => names.of(code)) }),
-  );
-}

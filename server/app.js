@@ -9,6 +9,7 @@ import { guardDemo } from './core/http/demo-guard.js';
 import { replyWithError } from './core/http/errors.js';
 import { serveMetrics } from './core/http/metrics.js';
 import { readRequests } from './core/http/requests.js';
+import { guardCountries } from './core/http/served-countries.js';
 import { serveWebApp } from './core/http/web-app.js';
 import { notFound } from './core/refusal.js';
 import { serveSocket } from './core/socket/endpoint.js';
@@ -43,6 +44,7 @@ export async function buildApp(ctx) {
   await serveSocket(app, ctx);
   if (ctx.config.isDemo) await guardDemo(app, ctx.config);
   guardRoutes(app, ctx);
+  guardCountries(app, ctx);
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,

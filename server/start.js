@@ -1,7 +1,9 @@
+import { tuneCountries } from '../domain/countries.js';
 import { buildApp } from './app.js';
 import { listenForCommands } from './core/commands.js';
 import { openContext } from './core/context.js';
 import { StartupError } from './core/startup-error.js';
+import { loadWording } from './core/wording.js';
 
 const USUAL_PORT = 3000;
 const FINISH_REQUESTS_WITHIN_MS = 10_000;
@@ -18,6 +20,8 @@ async function listen(app, { host, port, isDemo }) {
 
 /** Starts a whole server. `prepare(ctx, app)` runs before it listens. */
 export async function startServer(config, { clock, prepare, sweeping = true } = {}) {
+  loadWording();
+  tuneCountries(config.countryTunings);
   const ctx = await openContext(config, { clock });
   let app, stopCommands;
 

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import envSchema from 'env-schema';
 import { COUNTRY_CODES } from '../../domain/countries.js';
+import { readCountryTunings } from './country-packs.js';
 import { StartupError } from './startup-error.js';
 
 const matching = (pattern) => ({ type: 'string', pattern });
@@ -26,6 +27,7 @@ const ENVIRONMENT = {
     MIN_APP_VERSION: { ...matching('^\\d+\\.\\d+\\.\\d+$'), default: '0.1.0' },
     APP_DOWNLOAD_URL: matching('^https://'),
     COUNTRIES: { type: 'string', default: COUNTRY_CODES.join() },
+    COUNTRY_PACKS: { type: 'string' },
     SMTP_URL: matching('^smtps?://'),
     MAIL_FROM: { type: 'string' },
     SMPP_URL: matching('^s?smpp://'),
@@ -92,6 +94,7 @@ export function loadConfig({ mode, port, dataDir, lan = false }, env = process.e
     minAppVersion: settings.MIN_APP_VERSION,
     appDownloadUrl: settings.APP_DOWNLOAD_URL,
     countries: readCountries(settings.COUNTRIES),
+    countryTunings: readCountryTunings(settings.COUNTRY_PACKS),
     mail: { url: settings.SMTP_URL, from: settings.MAIL_FROM },
     sms: { url: settings.SMPP_URL, from: settings.SMS_FROM },
     codesPerDay: settings.CODES_PER_DAY,

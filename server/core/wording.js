@@ -1,31 +1,38 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import i18next from 'i18next';
+import { isolate } from '../../domain/bidi.js';
+import { DEFAULT_LANGUAGE, writingOf } from '../../domain/languages.js';
+import { readCatalogues } from './catalogues.js';
 import { packagePath } from './package-path.js';
-import { StartupError } from './startup-error.js';
 
-const LOCALES = packagePath('locales');
+let wording;
 
-const catalogues = i18next.createInstance();
-catalogues.init({ fallbackLng: 'en', resources: {}, initAsync: false, interpolation: { escapeValue: false } });
-
-function readCatalogue(file) {
-  try {
-    return JSON.parse(readFileSync(file, 'utf8'));
-  } catch (error) {
-    throw new StartupError(`${file} is not a valid catalogue: ${error.message}`);
+/** Reads the catalogues once. Start-up calls it first, so that a broken one stops the server. */
+export function loadWording() {
+  if (wording) return wording;
+  const resources = {};
+  for (const [language, strings] of readCatalogues(packagePath('locales'))) {
+    resources[language] = { translation: Object.fromEntries([...strings].map(([key, { text }]) => [key, text])) };
   }
+  wording = i18next.createInstance();
+  wording.init({
+    fallbackLng: DEFAULT_LANGUAGE,
+    resources,
+    keySeparator: false,
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return wording;
 }
 
-for (const language of readdirSync(LOCALES)) {
-  for (const file of readdirSync(path.join(LOCALES, language)).filter((name) => name.endsWith('.json'))) {
-    catalogues.addResourceBundle(language, 'translation', readCatalogue(path.join(LOCALES, language, file)), true);
+export function word(language, key, params) {
+  const { direction } = writingOf(language);
+  // Parameters go under `replace`, so that one named like an i18next option is only ever text.
+  const replace = { ...params };
+  for (const [name, value] of Object.entries(replace)) {
+    if (typeof value === 'string') replace[name] = isolate(value, direction);
   }
+  return loadWording().t(key, { lng: language, count: params?.count, replace });
 }
-
-// Parameters go under `replace`, so that one named like an i18next option is only ever text.
-export const word = (language, key, params) =>
-  catalogues.t(key, { lng: language, count: params?.count, replace: params ?? {} });
 
 export const describeRefusal = ({ code, params, fields }, language = 'en') => ({
   code,

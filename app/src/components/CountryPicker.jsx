@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { COUNTRY_CODES, countryFlag, countryPack } from '../../../domain/countries.js';
+import { countryFlag, countryPack } from '../../../domain/countries.js';
 import { foldForSearch } from '../../../domain/text.js';
+import { useServedCountries } from '../controllers/accounts';
+import { inDigitOrder } from '../helpers/i18n';
 import EmptyState from './EmptyState';
 import Icon from './Icon';
 import Row from './Row';
@@ -10,11 +12,12 @@ import SearchField from './SearchField';
 import Sheet from './Sheet';
 import Text from './Text';
 
-/** A sheet of the 54 countries, the chosen one first. Render it only while it is open. */
+/** A sheet of the countries that are served, the chosen one first. Render it only while it is open. */
 const CountryPicker = ({ value, onChange, onClose, withDialCodes }) => {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const countries = COUNTRY_CODES.map((code) => ({ ...countryPack(code), name: t(`countries.${code}`) }))
+  const countries = useServedCountries()
+    .map((code) => ({ ...countryPack(code), name: t(`countries.${code}`) }))
     .filter(({ name, dialCode }) => foldForSearch(`${name} ${dialCode}`).includes(foldForSearch(search)))
     .sort((one, other) => (other.code === value) - (one.code === value) || one.name.localeCompare(other.name));
 
@@ -37,7 +40,7 @@ const CountryPicker = ({ value, onChange, onClose, withDialCodes }) => {
             label={name}
             start={<Text variant="heading">{countryFlag(code)}</Text>}
             title={name}
-            value={withDialCodes && `+${dialCode}`}
+            value={withDialCodes && inDigitOrder(`+${dialCode}`)}
             end={code === value && <Icon name="checkmark" color="primary" />}
             onPress={() => {
               onClose();

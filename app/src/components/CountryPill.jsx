@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { countryFlag, countryPack } from '../../../domain/countries.js';
+import { inDigitOrder } from '../helpers/i18n';
 import CountryPicker from './CountryPicker';
 import Icon from './Icon';
 import Text from './Text';
@@ -22,7 +23,7 @@ const CountryPill = ({ value, onChange, dialCode }) => {
         <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-quiet px-3">
           <Text>{countryFlag(value)}</Text>
           <Text bold color="heading" numberOfLines={1} className="max-w-32">
-            {dialCode ? `+${countryPack(value).dialCode}` : name}
+            {dialCode ? inDigitOrder(`+${countryPack(value).dialCode}`) : name}
           </Text>
           <Icon name="chevron-down" size={14} color="secondary" />
         </View>

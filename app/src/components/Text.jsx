@@ -2,17 +2,20 @@ import { Text as NativeText } from 'react-native';
 import { FONTS } from '../helpers/fonts';
 import { useColors } from '../helpers/theme';
 import { TYPE } from '../helpers/tokens';
+import { LINE_START } from '../helpers/writing';
 
 const INKS = { meta: 'secondary', body: 'body', title: 'heading', header: 'heading', heading: 'heading' };
 const HEADINGS = ['header', 'heading'];
+const AT_START = { textAlign: LINE_START };
 
 /** `variant` is a size of `TYPE`. `color` is a token's name, or any colour. */
 const Text = ({ variant = 'body', color = INKS[variant], bold = HEADINGS.includes(variant), style, ...props }) => {
   const colors = useColors();
+  const alignment = !/\btext-(center|end)/.test(props.className) && AT_START;
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
-      style={[TYPE[variant], bold ? FONTS.bold : FONTS.regular, { color: colors[color] ?? color }, style]}
+      style={[TYPE[variant], bold ? FONTS.bold : FONTS.regular, { color: colors[color] ?? color }, alignment, style]}
       {...props}
     />
   );

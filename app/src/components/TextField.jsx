@@ -5,6 +5,9 @@ import Field from './Field';
 import Input from './Input';
 import Text from './Text';
 
+// A dial code comes before its number, on the left, in every language.
+const DIAL_ORDER = { direction: 'ltr' };
+
 const adorn = (content) =>
   typeof content === 'string' ? (
     <Text variant="title" color="secondary">
@@ -21,6 +24,7 @@ const TextField = ({ label, error, hint, start, end, className, onFocus, onBlur,
   return (
     <Field label={label} error={error} hint={hint} className={className}>
       <View
+        style={input.inputMode === 'tel' && DIAL_ORDER}
         className={clsx(
           'flex-row items-center gap-2 rounded-field border bg-field px-3',
           error ? 'border-error' : border,

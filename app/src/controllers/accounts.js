@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { COUNTRY_CODES, tuneCountries } from '../../../domain/countries.js';
 import { deviceName } from '../helpers/device-name';
 import { createLimiter } from '../helpers/limiter';
 import { readEndedTokens, useSession, writeEndedTokens } from '../repository/session';
@@ -12,18 +13,24 @@ const CONFIG = 'config';
 const inTurn = createLimiter(1);
 
 const fetchConfig = async () => {
+  let config = await deviceStorage.cache.get(CONFIG);
+  // The last known packs serve while a slow connection answers.
+  tuneCountries(config?.countryTunings);
   try {
-    const config = await api.get('/config');
-    deviceStorage.cache.set(CONFIG, config);
-    return config;
+    config = await api.get('/config');
   } catch (error) {
-    return (await deviceStorage.cache.get(CONFIG)) ?? Promise.reject(error);
+    return config ?? Promise.reject(error);
   }
+  deviceStorage.cache.set(CONFIG, config);
+  tuneCountries(config.countryTunings);
+  return config;
 };
 
 /** What this server offers, such as its ways to sign in and to pay. Needs no session. */
 export const useConfig = () =>
   useQuery({ queryKey: [CONFIG], queryFn: fetchConfig, staleTime: 600_000, meta: { isPublic: true } });
+
+export const useServedCountries = () => useConfig().data?.countries ?? COUNTRY_CODES;
 
 /** Takes `{phone, country}` or `{email}`. */
 export const useRequestCode = () => useMutation({ mutationFn: (address) => api.post('/auth/request-code', address) });

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { ACCOUNT_LIMITS } from '../../../domain/limits/accounts.js';
 import { formatPhone, parsePhone } from '../../../domain/phone.js';
 import { mayReadContacts, readContacts } from '../helpers/contacts';
+import { inDigitOrder } from '../helpers/i18n';
 import { currentUser } from '../repository/session';
 import { api } from './client';
 
@@ -30,7 +31,8 @@ export const matchContacts = async () => {
   const names = new Map();
   for (const { name, numbers } of contacts) {
     for (const { e164 } of numbers.map((number) => parsePhone(number, me.country))) {
-      if (e164 && e164 !== me.phone && !names.has(e164)) names.set(e164, name || formatPhone(e164, me.country));
+      if (e164 && e164 !== me.phone && !names.has(e164))
+        names.set(e164, name || inDigitOrder(formatPhone(e164, me.country)));
     }
   }
   const phones = [...names.keys()];

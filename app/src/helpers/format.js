@@ -1,13 +1,18 @@
-import i18next from 'i18next';
 import moment from 'moment';
-import 'moment/locale/fr';
 import { roundDistance } from '../../../domain/geo.js';
-import { writingOf } from '../../../domain/languages.js';
+import { DEFAULT_LANGUAGE, writingOf } from '../../../domain/languages.js';
 import { formatPrice } from '../../../domain/money.js';
-import { currentLanguage, t } from './i18n';
+import './catalogues/dates';
+import { currentLanguage, onLanguageChange, t } from './i18n';
 
-moment.locale(currentLanguage() ?? 'en');
-i18next.on('languageChanged', (language) => moment.locale(language));
+// Dates use the digits that prices do, and the only ones that the Maghreb reads.
+moment.updateLocale('ar', { postformat: (text) => text });
+// Moment's own are J1 to J5.
+moment.updateLocale('sw', { weekdaysMin: moment.localeData('sw').weekdaysShort() });
+
+const followLanguage = () => moment.locale([currentLanguage() ?? DEFAULT_LANGUAGE, DEFAULT_LANGUAGE]);
+followLanguage();
+onLanguageChange(followLanguage);
 
 const daysAgo = (when) => moment().startOf('day').diff(moment(when).startOf('day'), 'days');
 const NEAR_DAYS = { '-1': 'common.tomorrow', 0: 'common.today', 1: 'common.yesterday' };

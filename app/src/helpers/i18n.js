@@ -1,19 +1,16 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { isolate, keepOrder } from '../../../domain/bidi.js';
 import { writingOf } from '../../../domain/languages.js';
+import { CATALOGUES } from './catalogues';
 import { applyWriting } from './writing';
-
-/** One download per language. lazy-import.web.js knows them by the ending of their names. */
-const CATALOGUES = {
-  en: () => import('./catalogues/en-words'),
-  fr: () => import('./catalogues/fr-words'),
-};
 
 i18next.use(initReactI18next).init({
   resources: {},
   fallbackLng: false,
   initAsync: false,
-  interpolation: { escapeValue: false },
+  // Nothing here is HTML. The hook for escaping keeps each value from being reordered with the words around it.
+  interpolation: { escape: (value) => isolate(value, currentDirection()) },
   react: { useSuspense: false },
 });
 
@@ -33,7 +30,18 @@ export const currentLanguage = () => i18next.language;
 export const languageLoaded = async () =>
   currentLanguage() ?? new Promise((resolve) => i18next.on('languageChanged', resolve));
 
-export const isRightToLeft = () => writingOf(currentLanguage()).direction === 'rtl';
+const currentDirection = () => writingOf(currentLanguage()).direction;
+
+export const isRightToLeft = () => currentDirection() === 'rtl';
+
+/** A phone number or a dial code, which would turn around inside right-to-left text. */
+export const inDigitOrder = (text) => keepOrder(text, currentDirection());
+
+/** Gives the function that stops listening. */
+export const onLanguageChange = (listener) => {
+  i18next.on('languageChanged', listener);
+  return () => i18next.off('languageChanged', listener);
+};
 
 /** For code outside components. Components take `t` from `useTranslation`, which follows a change of language. */
 export const t = (key, params) => i18next.t(key, params);

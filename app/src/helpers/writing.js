@@ -9,6 +9,9 @@ export const applyWriting = (language, direction) => {
   I18nManager.forceRTL(direction === 'rtl');
 };
 
+/** The side on which the app's lines start. A phone swaps `left` by itself in a right-to-left layout. */
+export const LINE_START = 'left';
+
 export const deviceLanguages = () => getLocales().map(({ languageTag }) => languageTag);
 
 export const deviceTimeZone = () => getCalendars()[0].timeZone;

@@ -27,9 +27,10 @@ const Root = () => {
   useEffect(() => void (status === 'signedIn' && SignedIn.preload().catch(() => {})), [status]);
 
   if (status === 'loading' || !language) return <Splash />;
+  const direction = isRightToLeft() ? 'rtl' : 'ltr';
   const app = status === 'signedIn' && userId ? <SignedIn key={userId} /> : <Onboarding />;
   return (
-    <View className="flex-1 items-center bg-quiet" style={{ direction: isRightToLeft() ? 'rtl' : 'ltr' }}>
+    <View className="flex-1 items-center bg-quiet" dir={direction} style={{ direction }}>
       <View className="w-full flex-1 overflow-hidden bg-surface" style={{ maxWidth: COLUMN_WIDTH }}>
         <CrashBoundary>{needsUpdate ? <UpdateNeeded /> : app}</CrashBoundary>
         <DialogHost />

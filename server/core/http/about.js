@@ -42,6 +42,7 @@ export async function describeServer(app, ctx) {
     minAppVersion: ctx.config.minAppVersion,
     appDownloadUrl: ctx.config.appDownloadUrl,
     countries: ctx.config.countries,
+    countryTunings: ctx.config.countryTunings,
     ...Object.fromEntries(publicSettings.all(ctx)),
   }));
 }

@@ -5,6 +5,7 @@ import { STALL_DEFAULTS } from '../../../domain/stalls.js';
 import { findById } from '../../core/database/by-id.js';
 import { createOnce } from '../../core/database/repeat-safe.js';
 import { inTransaction, lockKey } from '../../core/database/transaction.js';
+import { requireServed } from '../../core/http/served-countries.js';
 import { badField, conflict, forbidden, notFound } from '../../core/refusal.js';
 import { announceChange } from '../../core/socket/hub.js';
 import { addRole } from '../accounts/roles.js';
@@ -72,6 +73,7 @@ async function columnsOf(ctx, user, before, { hours, ...changes }) {
 export async function openStall(ctx, user, { id, country: chosen, ...fields }) {
   const pack = countryPack(chosen ?? user.country ?? (user.phone && countryOfPhone(user.phone)));
   if (!pack) throw badField('country', 'stall_needs_country');
+  requireServed(ctx, pack.code);
   const stallId = await createOnce(ctx, { table: 'stalls', id, by: { ownerId: user.id } }, async (ctx, id) => {
     await lockSeller(ctx, user.id);
     if (await findStallOf(ctx, user.id)) throw conflict('stall_exists');

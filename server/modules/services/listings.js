@@ -5,6 +5,7 @@ import { isPromoted } from '../../../domain/products.js';
 import { promotionEnd } from '../../../domain/promotion.js';
 import { createOnce } from '../../core/database/repeat-safe.js';
 import { inTransaction } from '../../core/database/transaction.js';
+import { requireServed } from '../../core/http/served-countries.js';
 import { badField, conflict, forbidden } from '../../core/refusal.js';
 import { announceChange } from '../../core/socket/hub.js';
 import { privatePinColumns } from '../places/nearest.js';
@@ -35,6 +36,7 @@ async function checkRoom(ctx, user) {
 export async function addService(ctx, user, { id, ...fields }) {
   const pack = countryPack(user.country ?? (user.phone && countryOfPhone(user.phone)));
   if (!pack) throw badField('country', 'place_needs_country');
+  requireServed(ctx, pack.code);
   const serviceId = await createOnce(ctx, { table: 'services', id, by: { providerId: user.id } }, async (ctx, id) => {
     const standing = standingOf(await becomeProvider(ctx, user));
     await checkRoom(ctx, user);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { lazy } from '../lazy';
+import { EMOJI_LISTS } from './emoji-lists';
 import { PANEL_HEIGHT } from './sizes';
 
 const inPanel = (waiting, { height = PANEL_HEIGHT }) => (
@@ -15,10 +16,7 @@ const pickerWith = (loadEmoji) =>
     return { default: (props) => <Panel emojiLists={categories} {...props} /> };
   }, inPanel);
 
-const PICKERS = {
-  en: pickerWith(() => import('../../../../content/emoji/en.json')),
-  fr: pickerWith(() => import('../../../../content/emoji/fr.json')),
-};
+const PICKERS = Object.fromEntries(Object.entries(EMOJI_LISTS).map(([code, load]) => [code, pickerWith(load)]));
 
 /**
  * Emoji, stickers and GIFs, in the keyboard's place, downloaded when first opened. `onEmoji` gets text to insert,
@@ -26,7 +24,7 @@ const PICKERS = {
  */
 const Picker = (props) => {
   const { i18n } = useTranslation();
-  const Localized = PICKERS[i18n.language] ?? PICKERS.en;
+  const Localized = PICKERS[i18n.language];
   return <Localized {...props} />;
 };
 

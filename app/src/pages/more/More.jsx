@@ -11,6 +11,7 @@ import Text from '../../components/Text';
 import Tile from '../../components/Tile';
 import Touchable from '../../components/Touchable';
 import { signOut, useUnsentCount } from '../../controllers/accounts';
+import { inDigitOrder } from '../../helpers/i18n';
 import { useMe } from '../../repository/session';
 import BlockedNotice from '../profile/BlockedNotice';
 import { ROWS, TILES } from './entries';
@@ -44,7 +45,7 @@ const More = ({ navigation }) => {
             <Text variant="header" numberOfLines={2}>
               {me.name}
             </Text>
-            <Text color="secondary">{me.phone ? formatPhone(me.phone) : me.email}</Text>
+            <Text color="secondary">{me.phone ? inDigitOrder(formatPhone(me.phone)) : me.email}</Text>
           </View>
           <Icon name="chevron-forward" size={18} color="idle" />
         </Touchable>

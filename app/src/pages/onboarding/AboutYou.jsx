@@ -11,7 +11,7 @@ import Field from '../../components/Field';
 import FormField from '../../components/FormField';
 import Screen from '../../components/Screen';
 import SelectField from '../../components/SelectField';
-import { signOut, useUpdateMe } from '../../controllers/accounts';
+import { signOut, useServedCountries, useUpdateMe } from '../../controllers/accounts';
 import { toastError } from '../../helpers/toast';
 import { useMe } from '../../repository/session';
 import { guessCountry } from './guess-country';
@@ -23,10 +23,14 @@ const RULES = object({ name: string().trim().required('onboarding.nameNeeded') }
 const AboutYou = () => {
   const { t, i18n } = useTranslation();
   const me = useMe();
+  const served = useServedCountries();
   const updateMe = useUpdateMe();
   const [picking, setPicking] = useState(false);
   const form = useFormik({
-    initialValues: { name: '', country: me?.country ?? (me?.phone && countryOfPhone(me.phone)) ?? guessCountry() },
+    initialValues: {
+      name: '',
+      country: me?.country ?? (me?.phone && countryOfPhone(me.phone)) ?? guessCountry(served),
+    },
     validationSchema: RULES,
     onSubmit: (values) => updateMe.mutateAsync({ ...values, language: i18n.language }).catch(toastError),
   });

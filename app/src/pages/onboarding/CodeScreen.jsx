@@ -10,7 +10,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import { useConfig, useRequestCode } from '../../controllers/accounts';
-import { errorText } from '../../helpers/i18n';
+import { errorText, inDigitOrder } from '../../helpers/i18n';
 import { toast, toastError } from '../../helpers/toast';
 import Intro from './Intro';
 
@@ -51,7 +51,7 @@ const CodeScreen = ({ address, verifyCode, onBack }) => {
       },
     });
 
-  const to = address.email ?? formatPhone(address.phone).replaceAll(' ', '\u00a0');
+  const to = address.email ?? inDigitOrder(formatPhone(address.phone).replaceAll(' ', '\u00a0'));
   return (
     <Screen
       scroll

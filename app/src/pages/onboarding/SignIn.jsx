@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { object } from 'yup';
@@ -11,7 +11,7 @@ import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
 import PhoneField from '../../components/PhoneField';
 import Screen from '../../components/Screen';
-import { useConfig, useRequestCode } from '../../controllers/accounts';
+import { useConfig, useRequestCode, useServedCountries } from '../../controllers/accounts';
 import { parsedBy } from '../../helpers/rules';
 import { useSession } from '../../repository/session';
 import { guessCountry } from './guess-country';
@@ -33,13 +33,14 @@ const SignIn = ({ navigation }) => {
   const { t, i18n } = useTranslation();
   const expired = useSession((session) => session.expired);
   const { signInWith = Object.keys(WAYS), sampleAccounts } = useConfig().data ?? {};
+  const served = useServedCountries();
   const requestCode = useRequestCode();
   const [preferred, setPreferred] = useState('phone');
   const way = signInWith.includes(preferred) ? preferred : WAYS[preferred].other;
   const { other, rules, read } = WAYS[way];
 
   const form = useFormik({
-    initialValues: { phone: '', email: '', country: guessCountry() },
+    initialValues: { phone: '', email: '', country: guessCountry(served) },
     validationSchema: rules,
     onSubmit: async (values) => {
       const address = { ...read(values), language: i18n.language };
@@ -51,6 +52,13 @@ const SignIn = ({ navigation }) => {
       }
     },
   });
+
+  // The form shows before the server has said which countries it serves.
+  const { setFieldValue } = form;
+  const isServed = served.includes(form.values.country);
+  useEffect(() => {
+    if (!isServed) setFieldValue('country', guessCountry(served));
+  }, [isServed, served, setFieldValue]);
 
   const switchWay = () => {
     form.resetForm({ values: form.values });

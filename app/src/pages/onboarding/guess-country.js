@@ -1,11 +1,10 @@
-import { countryOfTimeZone, countryPack } from '../../../../domain/countries.js';
+import { countryOfTimeZone } from '../../../../domain/countries.js';
 import { deviceLanguages, deviceTimeZone } from '../../helpers/writing';
 
 const MOST_POPULOUS = 'NG';
 
-export const guessCountry = () =>
-  countryOfTimeZone(deviceTimeZone()) ??
-  deviceLanguages()
-    .map((tag) => tag.split('-').at(-1))
-    .find(countryPack) ??
-  MOST_POPULOUS;
+/** Where the phone seems to be, among the `served` countries. Its clock says more than its language, often `en-GB`. */
+export const guessCountry = (served) =>
+  [countryOfTimeZone(deviceTimeZone()), ...deviceLanguages().map((tag) => tag.split('-').at(-1)), MOST_POPULOUS].find(
+    (country) => served.includes(country),
+  ) ?? served[0];

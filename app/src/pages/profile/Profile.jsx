@@ -11,6 +11,7 @@ import SwitchRow from '../../components/SwitchRow';
 import { useSheet } from '../../components/use-sheet';
 import { useUpdateMe } from '../../controllers/accounts';
 import { useSetPhoto } from '../../controllers/profile';
+import { inDigitOrder } from '../../helpers/i18n';
 import { toastError } from '../../helpers/toast';
 import { useMe } from '../../repository/session';
 import { joinFacts } from '../market/stall-facts';
@@ -44,7 +45,7 @@ const Profile = ({ navigation }) => {
             />
           }
           name={me.name}
-          note={joinFacts(me.phone && formatPhone(me.phone), me.email)}
+          note={joinFacts(me.phone && inDigitOrder(formatPhone(me.phone)), me.email)}
           end={
             <Button
               small

@@ -9,7 +9,7 @@ import EmptyState from '../../../components/EmptyState';
 import Row from '../../../components/Row';
 import SearchField from '../../../components/SearchField';
 import Skeleton from '../../../components/Skeleton';
-import { errorText } from '../../../helpers/i18n';
+import { errorText, inDigitOrder } from '../../../helpers/i18n';
 import { linkTo } from '../../../helpers/links';
 import { shareText } from '../../../helpers/share';
 import { useMe } from '../../../repository/session';
@@ -28,7 +28,7 @@ const PeopleFinder = ({ top, chosenIds, memberIds = [], onChoose }) => {
     const row = {
       start: <Avatar name={name} url={user?.photoUrl} icon={user ? undefined : 'person'} size={44} />,
       title: name,
-      subtitle: phone && formatPhone(phone, me?.country),
+      subtitle: phone && inDigitOrder(formatPhone(phone, me?.country)),
     };
     if (!user) {
       return (

@@ -4,6 +4,7 @@ import { foldForSearch } from '../../../../../domain/text.js';
 import { useSettled } from '../../../components/use-settled';
 import { useChats } from '../../../controllers/chat/hooks';
 import { useContacts, usePersonByPhone } from '../../../controllers/people';
+import { inDigitOrder } from '../../../helpers/i18n';
 import { useMe } from '../../../repository/session';
 
 const TYPING_MS = 400;
@@ -42,6 +43,6 @@ export const usePeople = (search) => {
   const user = found.data ?? undefined;
   return {
     contacts,
-    people: [{ key: user?.id ?? phone, name: user?.name ?? formatPhone(phone, me.country), user, phone }],
+    people: [{ key: user?.id ?? phone, name: user?.name ?? inDigitOrder(formatPhone(phone, me.country)), user, phone }],
   };
 };

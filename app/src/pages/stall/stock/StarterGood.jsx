@@ -23,7 +23,11 @@ const StarterGood = ({ good, index, stall, typed, isPriced, invalid, register, f
         className="grow pb-1.5 active:opacity-60"
       >
         <View className={clsx('h-20 items-center justify-center rounded-card', isPriced ? 'bg-tint' : 'bg-quiet')}>
-          <Picture url={picture} contentFit="contain" className="h-16 w-16" />
+          {picture ? (
+            <Picture url={picture} contentFit="contain" className="h-16 w-16" />
+          ) : (
+            <Icon name="basket-outline" size={40} color="idle" />
+          )}
           {(isPriced || isStocked) && (
             <View className="absolute end-1 top-1">
               <Icon name="checkmark-circle" color={isPriced ? 'primary' : 'idle'} />
