@@ -4,6 +4,13 @@ import examples from 'libphonenumber-js/mobile/examples';
 import { DEMO_CODE } from '../../domain/accounts.js';
 import { openSocket } from './socket.js';
 
+export function formOf(content, fields, fileName = 'upload') {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append('file', new Blob([content]), fileName);
+  return form;
+}
+
 /** Calls the API. `get`, `post` and the rest give the body, and throw `{ status, code, body }` for anything but 200. */
 export function createClient(url, token) {
   function request(method, path, body, headers) {
@@ -36,11 +43,8 @@ export function createClient(url, token) {
     patch: call('PATCH'),
     delete: call('DELETE'),
 
-    upload(content, fields = { purpose: 'public' }, { path = '/media', fileName = 'upload' } = {}) {
-      const form = new FormData();
-      for (const [name, value] of Object.entries(fields)) form.append(name, value);
-      form.append('file', new Blob([content]), fileName);
-      return call('POST')(path, form);
+    upload(content, fields = { purpose: 'public' }, { path = '/media', fileName } = {}) {
+      return call('POST')(path, formOf(content, fields, fileName));
     },
 
     async connect() {

@@ -40,6 +40,7 @@ export function createSocketHub(bus) {
       for (const userId of userIds) bus.publish(channelOf(userId), event);
     },
 
+    handledTypes: () => [...handlers.keys()],
     handlerFor: (type) => handlers.get(type),
     countUsers: () => connectionsByUser.size,
     connectionsOf: (userId) => connectionsByUser.get(userId) ?? [],
