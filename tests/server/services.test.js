@@ -187,3 +187,17 @@ test('a deleted provider leaves the directory, and the customer keeps a cancelle
   await assertRefused(customer.get(`/providers/${provider.id}`), 404, 'provider_not_found');
   assert.ok(!(await moderator.get('/moderation/queue')).items.some(({ targetId }) => targetId === provider.id));
 });
+
+test('a blocked account’s services and farms are delisted until it is unblocked', async () => {
+  const provider = await providerOf({ title: 'Walls', category: 'building' });
+  await provider.post('/farms', { name: 'Shamba', ...NAIROBI, produce: ['Maize'] });
+  const { id } = await book(customer, provider.service);
+  const listed = async () => [await titlesAt('/services?category=building'), (await customer.get('/farms')).items.length];
+
+  await moderator.post(`/moderation/users/${provider.id}/block`, {});
+  assert.deepEqual(await listed(), [[], 0]);
+  assert.equal((await customer.get(`/bookings/${id}`)).status, 'cancelled');
+  await assertRefused(offer(provider), 403, 'account_blocked');
+  await moderator.post(`/moderation/users/${provider.id}/unblock`, {});
+  assert.deepEqual(await listed(), [['Walls'], 1]);
+});
