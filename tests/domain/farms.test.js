@@ -10,5 +10,8 @@ test('typed produce is split, tidied and counted once', () => {
 test('a list that cannot be kept says why', () => {
   assert.equal(parseProduce(' , ').error, 'produce_missing');
   assert.equal(parseProduce('maize beans kale cabbage spinach onions carrots').error, 'produce_too_long');
-  assert.equal(parseProduce(Array.from({ length: 31 }, (_, index) => `crop ${index}`).join()).error, 'produce_list_full');
+  assert.equal(
+    parseProduce(Array.from({ length: 31 }, (_, index) => `crop ${index}`).join()).error,
+    'produce_list_full',
+  );
 });

@@ -106,6 +106,12 @@ test('a new provider offers a service, is turned down with a reason, and is veri
     await judgeProvider(provider, moderator, verdict, 'Too dark to read');
     await phone.sees(outcome);
   }
+
+  await phone.tap('Back');
+  await phone.tap(/^Maths lessons/);
+  await phone.tap('Remove this service');
+  await phone.tap('Remove');
+  await phone.sees(/^Add what you do/);
 });
 
 test('acceptance 12: with location refused, a farm is pinned by hand and shows on the map', async () => {
@@ -137,6 +143,11 @@ test('acceptance 12: with location refused, a farm is pinned by hand and shows o
   await grocer.tap('Contact farmer');
   await grocer.field('Message').waitFor();
   await grocer.sees('Wambui');
+
+  await phone.tap('Edit farm');
+  await phone.tap('Garlic');
+  await phone.tap('Save');
+  await phone.sees('Garlic · Promoted');
 });
 
 test('an artist links a frame maker, buyers see it, and the frame maker unlinks', async () => {

@@ -192,7 +192,10 @@ test('a blocked account’s services and farms are delisted until it is unblocke
   const provider = await providerOf({ title: 'Walls', category: 'building' });
   await provider.post('/farms', { name: 'Shamba', ...NAIROBI, produce: ['Maize'] });
   const { id } = await book(customer, provider.service);
-  const listed = async () => [await titlesAt('/services?category=building'), (await customer.get('/farms')).items.length];
+  const listed = async () => [
+    await titlesAt('/services?category=building'),
+    (await customer.get('/farms')).items.length,
+  ];
 
   await moderator.post(`/moderation/users/${provider.id}/block`, {});
   assert.deepEqual(await listed(), [[], 0]);

@@ -7,6 +7,7 @@ import { pictureFor } from '../../../domain/starter.js';
 import { pageByOffset } from '../../core/paging.js';
 import { notFound } from '../../core/refusal.js';
 import { personOf } from '../accounts/users.js';
+import { fewHits, matchesRow } from '../market/discovery/matching.js';
 import { toSearchQuery } from '../market/discovery/query.js';
 import { isWithin, nearestPage, presentPrivatePin, readWhereabouts } from '../places/nearest.js';
 
@@ -51,12 +52,16 @@ async function loadNearest(ctx, user, farms, { pin, centre }, window) {
 
 const listed = (ctx) => ctx.db.selectFrom('farms').where(sql`is_listed`);
 
-/** Nearest first. `q` is read as in Market, so "nyanya" finds tomatoes. */
+/** `q` is read as in Market, so "nyanya" finds tomatoes. A rare crop is looked up, and a common one met on the way out. */
+async function grows(ctx, country, q) {
+  const search = await toSearchQuery(ctx, country ?? '', q);
+  const hits = search ? await fewHits(ctx, 'farms', search) : [];
+  return hits ? sql`id = ANY(ARRAY(SELECT unnest(${hits}::uuid[])))` : matchesRow('farms', search);
+}
+
 export async function listFarms(ctx, user, query) {
   const where = readWhereabouts(user, query);
-  const search = query.q?.trim() && (await toSearchQuery(ctx, where.country ?? '', query.q));
-  if (search === null) return { items: [], next: null };
-  const farms = listed(ctx).$if(Boolean(search), (all) => all.where(sql`search @@ ${search}::tsquery`));
+  const farms = query.q?.trim() ? listed(ctx).where(await grows(ctx, where.country, query.q)) : listed(ctx);
   return pageByOffset(query, (window) => loadNearest(ctx, user, farms, where, window));
 }
 

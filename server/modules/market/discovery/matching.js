@@ -17,7 +17,7 @@ const indexed = (table, search) => sql`SELECT id FROM ${sql.table(table)} WHERE 
 export const matchesRow = (table, search) => sql`ts_match_vq(${sql.ref(`${table}.search`)}, ${search}::tsquery)`;
 
 /** The ids of all that match, or undefined when the search is a common one. */
-async function fewHits(ctx, table, search) {
+export async function fewHits(ctx, table, search) {
   if (commonSearches.get(table + search)) return undefined;
   const { rows } = await sql`WITH hits AS MATERIALIZED (${indexed(table, search)})
     SELECT id FROM hits LIMIT ${COMMON_FROM_ROWS}`.execute(ctx.db);
