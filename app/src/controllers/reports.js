@@ -6,7 +6,7 @@ export const useReport = () =>
   useMutation({
     mutationFn: (report) => api.post('/reports', report),
     // Not awaited: a third report hides its target, and the row would go before its sheet had said thank you.
-    onSuccess: () => void refresh(['moderation', 'feed', 'communities']),
+    onSuccess: () => void refresh(['moderation', 'feed', 'communities', 'fireplace']),
   });
 
 export const useMyReports = () => useList('moderation', '/reports');

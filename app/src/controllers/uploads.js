@@ -5,6 +5,8 @@ import { formPart } from '../repository/file-shelves';
 import { dropKeptFile, isKeptFile, keepAsMedia, keepFile, keptFileUri } from '../repository/files';
 import { transfer } from './transfer';
 
+const SHOWN_WITH_TOKEN = ['chat', 'credential'];
+
 // More at once on a thin link would only starve messages.
 const twoAtOnce = createLimiter(2);
 
@@ -28,7 +30,7 @@ export const queuedFiles = {
   upload: async (file, options) => {
     const uploaded = await upload(file, options);
     // Before any screen learns the url, or it would download what it has just sent. Without a copy it simply does.
-    if (file.purpose !== 'public') await keepAsMedia(file.uri, uploaded.url).catch(() => {});
+    if (SHOWN_WITH_TOKEN.includes(file.purpose)) await keepAsMedia(file.uri, uploaded.url).catch(() => {});
     return uploaded;
   },
   release: ({ uri }) => dropKeptFile(uri),

@@ -12,6 +12,7 @@ const createShelf = (root, folderName) => {
   return {
     copyIn: async (name, uri) => new File(uri).copy(emptyFile(name)),
     write: async (name, bytes) => emptyFile(name).write(bytes),
+    read: async (name) => (fileOf(name).exists ? fileOf(name).bytes() : null),
     uriOf: async (name) => (fileOf(name).exists ? fileOf(name).uri : null),
     list: async () =>
       (folder().exists ? folder().list() : []).map((file) => ({
@@ -24,7 +25,7 @@ const createShelf = (root, folderName) => {
   };
 };
 
-/** Files waiting to be sent, where the system never clears them. */
+/** Files waiting to be sent and downloaded utilities, where the system never clears them. */
 export const keptShelf = createShelf(() => Paths.document, 'kept');
 
 /** Downloaded private media, which can be fetched again. */

@@ -9,6 +9,10 @@ const createShelf = (tableName) => {
   return {
     copyIn: async (name, uri) => put(name, await readBlob(uri)),
     write: (name, bytes, type) => put(name, new Blob([bytes], { type })),
+    read: async (name) => {
+      const found = await inTable(tableName, 'readonly', (table) => table.get(name));
+      return found ? new Uint8Array(await found.blob.arrayBuffer()) : null;
+    },
     uriOf: async (name) => {
       const found = await inTable(tableName, 'readonly', (table) => table.get(name));
       if (!found) return null;

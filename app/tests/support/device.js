@@ -39,6 +39,7 @@ jest.mock('expo-file-system', () => {
     get size() {
       return disk.get(this.uri).length;
     }
+    bytes = async () => disk.get(this.uri);
     write = (bytes) => void disk.set(this.uri, bytes);
     copy = async (target) => {
       if (!this.exists || target.exists) throw new Error('The file cannot be copied');

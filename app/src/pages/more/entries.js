@@ -5,6 +5,7 @@ export const TILES = [
   { icon: 'storefront-outline', label: 'myStall.title', route: 'MyStall' },
   { icon: 'document-text-outline', label: 'notes.mine', route: 'Notes' },
   { icon: 'people-outline', label: 'communities.title', route: 'Communities' },
+  { icon: 'school-outline', label: 'utilities.title', route: 'Utilities' },
   { icon: 'wifi-outline', label: 'wifiZones.title', route: 'WifiZones' },
 ];
 

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
+import Progress from '../../../components/Progress';
 import Text from '../../../components/Text';
 import { useCatalogueFile } from '../../../controllers/catalogue-file';
 import { errorText } from '../../../helpers/i18n';
 import { toastError } from '../../../helpers/toast';
-import Progress from '../Progress';
 import Foot from './Foot';
 
 const FromFile = ({ stall, onRead }) => {

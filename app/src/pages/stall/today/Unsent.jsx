@@ -8,7 +8,7 @@ import Sheet from '../../../components/Sheet';
 import { currentCatalogue, useUnsentEdits } from '../../../controllers/my-stall';
 import { errorText } from '../../../helpers/i18n';
 import { useOnline } from '../../../repository/connection';
-import Progress from '../Progress';
+import Progress from '../../../components/Progress';
 
 const subjectOf = ({ productId, fields, rows }, t) => {
   if (rows) return t('myStall.unsent.list', { count: rows.length });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Text from '../../components/Text';
+import Text from './Text';
 
 /** `part` is from 0 to 1. */
 const Progress = ({ label, part }) => {
