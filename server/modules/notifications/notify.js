@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterCommit } from '../../core/database/transaction.js';
+import { afterCommit, writeWithNext } from '../../core/database/transaction.js';
 import { announceChange } from '../../core/socket/hub.js';
 import { decideAlerts } from './decide.js';
 import { isAlertKind } from './kinds.js';
@@ -24,9 +24,9 @@ async function record(ctx, userIds, alert) {
     silencedBy,
     mentioned: mentionIds.includes(userId),
   }));
-  const inserted = await ctx.db
-    .insertInto('notifications')
-    .values(rows)
+  const insert = ctx.db.insertInto('notifications').values(rows);
+  if (!onceKey) return writeWithNext(ctx, insert).then(() => rows);
+  const inserted = await insert
     .onConflict((clash) => clash.doNothing())
     .returning('id')
     .execute();

@@ -18,12 +18,11 @@ export const matchesRow = (table, search) => sql`ts_match_vq(${sql.ref(`${table}
 
 /** The ids of all that match, or undefined when the search is a common one. */
 export async function fewHits(ctx, table, search) {
-  if (commonSearches.get(table + search)) return undefined;
   const { rows } = await sql`WITH hits AS MATERIALIZED (${indexed(table, search)})
     SELECT id FROM hits LIMIT ${COMMON_FROM_ROWS}`.execute(ctx.db);
-  if (rows.length < COMMON_FROM_ROWS) return rows.map(({ id }) => id);
-  commonSearches.set(table + search, true);
-  return undefined;
+  const isCommon = rows.length === COMMON_FROM_ROWS;
+  commonSearches.set(table + search, isCommon);
+  return isCommon ? undefined : rows.map(({ id }) => id);
 }
 
 /**
@@ -36,7 +35,9 @@ export async function findMatching(ctx, { table, search, stalls, rows, ofStall, 
   const sorted = (ids) =>
     load(pageOfIds(rows.where(sql`${sql.ref(`${table}.id`)} = ANY(ARRAY(${ids}))`), scope, window));
 
-  const hits = await fewHits(ctx, table, search);
+  const isCommon = commonSearches.get(table + search);
+  if (isCommon === false) return sorted(indexed(table, search));
+  const hits = !isCommon && (await fewHits(ctx, table, search));
   if (hits) return hits.length ? sorted(sql`SELECT unnest(${hits}::uuid[])`) : [];
 
   // A lateral join keeps the stalls' order, and stops once the page is full. An ORDER BY would read them all.

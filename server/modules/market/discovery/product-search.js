@@ -10,14 +10,15 @@ import { isOnSale, pageOfIds, presentNear, stallsIn } from './scope.js';
 export const productsIn = (ctx, scope) =>
   stallsIn(ctx, scope).innerJoin('products', 'products.stallId', 'stalls.id').select('products.id').where(isOnSale);
 
+// Reading the others, and their dates above all, would be a tenth of a search's work.
+const SHOWN_COLUMNS = sql`products.id, stall_id, title, price_minor, currency, unit, pack_size, description, stock,
+  photo_urls, stand_in_url, is_artwork, is_sold_out, is_archived, rating_sum, rating_count, promoted_until`;
+
 /** The products whose ids `page` selects, in its order, each with its `stall`. */
 export async function withStalls(ctx, page, pin) {
-  const products = await ctx.db
-    .selectFrom(sql`unnest(ARRAY(${page})) WITH ORDINALITY`.as(sql`page (id, place)`))
-    .innerJoin('products', 'products.id', 'page.id')
-    .selectAll('products')
-    .orderBy('page.place')
-    .execute();
+  const { rows: products } = await sql`SELECT ${SHOWN_COLUMNS}
+    FROM unnest(ARRAY(${page})) WITH ORDINALITY AS page (id, place) JOIN products ON products.id = page.id
+    ORDER BY page.place`.execute(ctx.db);
   const stallIds = [...new Set(products.map(({ stallId }) => stallId))];
   const rows = await findByIds(ctx, 'stalls', stallIds);
   const stalls = new Map(rows.map((row) => [row.id, presentNear(row, pin)]));
