@@ -38,7 +38,7 @@ const APP_RULES = [
 ];
 
 export default [
-  { ignores: ['web/', '.data/', 'app/{android,ios,dist,.expo}/'] },
+  { ignores: ['web/', '.data/', 'app/{android,ios,dist,lighter,.expo}/'] },
   js.configs.recommended,
   {
     files: ['**/*.{js,jsx,cjs,mjs}'],

@@ -1,9 +1,15 @@
+const { execFileSync } = require('node:child_process');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const PAPER_ICON_FONTS = /MaterialCommunityIcons$|material-design-icons$/;
 const LAZY_IMPORT = path.join(__dirname, 'src/helpers/lazy-import.web.js');
+const BUILD_LIGHTER_FILES = path.join(__dirname, '../scripts/build-lighter-files.js');
+
+// Expo sets NODE_ENV before it reads this file, also when Gradle or Xcode bundles a release.
+const isPhoneRelease = process.env.NODE_ENV === 'production' && !process.env.WEB_BASE;
+const lighterFiles = isPhoneRelease ? JSON.parse(execFileSync(process.execPath, [BUILD_LIGHTER_FILES])) : {};
 
 const config = getDefaultConfig(__dirname);
 
@@ -25,7 +31,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   // A library that domain/ imports comes from the app's node_modules, never the server's, so it is bundled once.
   const sharedCodeWantsLibrary = !name.startsWith('.') && !context.originModulePath.startsWith(__dirname);
   const origin = sharedCodeWantsLibrary ? { ...context, originModulePath: path.join(__dirname, 'index.js') } : context;
-  return context.resolveRequest(origin, name, platform);
+  const found = context.resolveRequest(origin, name, platform);
+  const lighter = platform !== 'web' && lighterFiles[found.filePath ?? found.filePaths?.[0]];
+  return lighter ? context.resolveRequest(origin, lighter, platform) : found;
 };
 
 const styled = withNativeWind(config, { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true });

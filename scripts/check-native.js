@@ -8,7 +8,7 @@ import { checkAndroidPermissions, checkIosPermissions } from './native/permissio
 import { checkVendors } from './native/vendors.js';
 import { APP, EXPO, EXPO_ENV, fail, run, step } from './setup/run.js';
 
-const LEFT_OUT = ['node_modules', 'android', 'ios', 'dist', 'src', 'tests'];
+const LEFT_OUT = ['node_modules', 'android', 'ios', 'dist', 'lighter', 'src', 'tests'];
 
 // In a copy, so that a developer's own android/ and ios/ are left alone.
 async function generateProjects(folder) {

@@ -1,5 +1,7 @@
 import { useContext } from 'react';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
+// Paper's Babel plugin does not know these two, and would bundle the whole library for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { FONTS } from '../helpers/fonts';
 import { SchemeContext } from '../helpers/theme';
 import { PALETTES } from '../helpers/tokens';
