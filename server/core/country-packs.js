@@ -5,6 +5,7 @@ import { REGION_LISTS } from '../../content/starter/regions.js';
 import { COUNTRY_CODES, countryPack } from '../../domain/countries.js';
 import { isTimeZone } from '../../domain/dates.js';
 import { MARKET_LIMITS } from '../../domain/limits/market.js';
+import { moneyWordKind } from '../../domain/money.js';
 import { readJsonFile } from './json-file.js';
 import { StartupError } from './startup-error.js';
 
@@ -78,6 +79,9 @@ export function readCountryTunings(folder) {
       throw new StartupError(`${file} must be named after its country, as KE.json is.`);
     if (tunings[code]) throw new StartupError(`${file} is a second file for ${code}.`);
     tunings[code] = check(isTuning, readJsonFile(file), file);
+    const clash = tunings[code].currencySpellings?.findIndex((word) => moneyWordKind(word, code) === 'multiplier');
+    if (clash >= 0)
+      throw new StartupError(`${file}: "currencySpellings.${clash}" already means a multiple, as 2k does.`);
   }
   return tunings;
 }

@@ -8,10 +8,20 @@ const INKS = { meta: 'secondary', body: 'body', title: 'heading', header: 'headi
 const HEADINGS = ['header', 'heading'];
 const AT_START = { textAlign: LINE_START };
 
-/** `variant` is a size of `TYPE`. `color` is a token's name, or any colour. */
-const Text = ({ variant = 'body', color = INKS[variant], bold = HEADINGS.includes(variant), style, ...props }) => {
+/**
+ * `variant` is a size of `TYPE`. `color` is a token's name, or any colour. `ownDirection` is for a paragraph that
+ * someone wrote, which aligns by its script and not with the app.
+ */
+const Text = ({
+  variant = 'body',
+  color = INKS[variant],
+  bold = HEADINGS.includes(variant),
+  ownDirection,
+  style,
+  ...props
+}) => {
   const colors = useColors();
-  const alignment = !/\btext-(center|end)/.test(props.className) && AT_START;
+  const alignment = !ownDirection && !/\btext-(center|end)/.test(props.className) && AT_START;
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}

@@ -24,7 +24,7 @@ const PostText = ({ text, onTag, ...props }) => {
     );
   };
   return (
-    <Text variant="title" color="body" {...props}>
+    <Text ownDirection variant="title" color="body" {...props}>
       {parts.map(drawPart)}
     </Text>
   );

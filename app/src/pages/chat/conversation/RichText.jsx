@@ -43,7 +43,7 @@ const RichText = ({ message: { body, conversationId, mentionIds = [] }, large })
   };
 
   return (
-    <Text variant="title" className="shrink grow" style={large && LARGE}>
+    <Text ownDirection variant="title" className="shrink grow" style={large && LARGE}>
       {splitRichText(end < 0 ? body : `${body.slice(0, end)}… `, names).map(drawPart)}
       {end >= 0 && (
         <Text variant="title" bold color="primary" role="link" onPress={() => setWhole(true)}>
