@@ -55,7 +55,7 @@ test('following the guide adds a language and tunes a country', async (t) => {
     { country: 'KE', language: 'af' },
     { path: '/price-lists/read', fileName: 'list.csv' },
   );
-  assert.equal(sheet.rows[0].priceMinor, 4000);
+  assert.equal(sheet.entries[0].row.minor, 4000);
 });
 
 test('a broken catalogue stops the command, which names the file and the key', () => {

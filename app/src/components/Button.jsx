@@ -22,7 +22,7 @@ const Button = ({ title, icon, variant = 'primary', small, loading, onPress, cla
       aria-busy={loading}
       onPress={loading ? undefined : () => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-full py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-full py-2',
         small ? 'min-h-11 px-4' : 'min-h-[50px] px-6',
         fill,
         className,

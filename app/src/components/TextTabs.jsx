@@ -15,10 +15,16 @@ const TextTabs = ({ tabs, value, onChange }) => (
           role="tab"
           aria-selected={chosen}
           onPress={() => onChange(tab.value)}
-          className="min-h-11 flex-1 px-2"
+          className="min-h-11 shrink grow px-1"
         >
           <View className="flex-1 flex-row items-center justify-center gap-1.5 pt-1">
-            <Text bold={chosen} color={chosen ? 'primary' : 'secondary'} numberOfLines={1} className="shrink">
+            <Text
+              bold={chosen}
+              color={chosen ? 'primary' : 'secondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              className="shrink"
+            >
               {tab.label}
             </Text>
             <Badge count={tab.badge} />

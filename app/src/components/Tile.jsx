@@ -13,7 +13,8 @@ const Tile = ({ icon, label, badge, className = 'flex-1', ...press }) => (
         <Badge count={badge} />
       </View>
     </View>
-    <Text variant="meta" color="body" numberOfLines={2} className="text-center">
+    {/* Four tiles share a line, and larger letters would break their words in half. */}
+    <Text variant="meta" color="body" numberOfLines={3} maxFontSizeMultiplier={1} className="text-center">
       {label}
     </Text>
   </Touchable>

@@ -26,11 +26,11 @@ const CommunityCard = ({ community }) => {
           </Text>
         </View>
       </Touchable>
-      <View className="min-h-14 flex-row items-center gap-2 px-3 pb-1">
-        <Text variant="meta" className="flex-1">
+      <View className="min-h-14 flex-row flex-wrap items-center gap-2 px-3 pb-1">
+        <Text variant="meta" className="grow">
           {t('communities.memberCount', { count: memberCount })}
         </Text>
-        <View className="flex-row gap-2">
+        <View className="shrink flex-row flex-wrap gap-2">
           {queueCount > 0 && <Tag tone="warning" label={t('communities.toReview', { count: queueCount })} />}
           {isMemberRole(role) && <Tag tone="tint" label={t(`communities.roles.${role}`)} />}
         </View>

@@ -23,8 +23,8 @@ const Line = ({ item, currency, size = 44, children }) => {
         style={{ width: size, height: size }}
       />
       <View className="flex-1 justify-center gap-1">
-        <View className="flex-row gap-2">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap gap-x-2">
+          <View className="min-w-24 flex-1">
             <Text color={qty === 0 ? 'secondary' : 'heading'} numberOfLines={2} style={qty === 0 && STRUCK}>
               {title}
             </Text>

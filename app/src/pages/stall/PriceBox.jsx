@@ -19,7 +19,7 @@ const PriceBox = ({ label, country, invalid, className, onBlur, ...input }) => {
   return (
     <View
       className={clsx(
-        'flex-row items-center gap-1 rounded-field border bg-field ps-2',
+        'min-w-[88px] flex-row items-center gap-1 rounded-field border bg-field ps-2',
         invalid ? 'border-error' : border,
         className,
       )}

@@ -38,7 +38,7 @@ const Handover = ({ form, stall, addresses }) => {
                 isChosen ? 'border-primary bg-tint' : 'border-field-border',
               )}
             >
-              <View className="flex-row items-center gap-2">
+              <View className="flex-row flex-wrap items-center gap-x-2">
                 <Icon name={ICONS[way]} color={isChosen ? 'onTint' : 'secondary'} />
                 <Text variant="title" bold color={isChosen ? 'onTint' : 'heading'} className="shrink">
                   {t(`orders.${way}`)}

@@ -34,7 +34,7 @@ const StarterGood = ({ good, index, stall, typed, isPriced, invalid, register, f
             </View>
           )}
         </View>
-        <Text bold color="heading" numberOfLines={3} className="pt-1.5">
+        <Text bold color="heading" numberOfLines={3} maxFontSizeMultiplier={1.2} className="pt-1.5">
           {title}
         </Text>
         <Text variant="meta">{unitLabel(unit, t)}</Text>

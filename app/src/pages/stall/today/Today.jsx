@@ -61,8 +61,8 @@ const Today = ({ stall, products, isLive }) => {
 
   const footer = (
     <View className="flex-row gap-2">
-      <Button variant="tint" title={t('myStall.addOne')} onPress={() => edit('new')} className="grow" />
-      <Button title={t('myStall.addMany')} onPress={() => navigation.navigate('StockStall')} className="grow" />
+      <Button variant="tint" title={t('myStall.addOne')} onPress={() => edit('new')} className="shrink grow" />
+      <Button title={t('myStall.addMany')} onPress={() => navigation.navigate('StockStall')} className="shrink grow" />
     </View>
   );
   const settings = (

@@ -62,7 +62,7 @@ const TodayRow = ({ product, country, onEdit, onCount }) => {
           </View>
         </Touchable>
       </View>
-      <View className="ms-[60px] flex-row items-center gap-3">
+      <View className="ms-[60px] flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <PriceBox
           label={t('myStall.row.price', { title })}
           country={country}
