@@ -57,7 +57,7 @@ export default [
   { ignores: ['domain/**', 'app/src/**'], languageOptions: { globals: globals.node } },
   {
     files: ['domain/**'],
-    languageOptions: { globals: { URL: 'readonly' } },
+    languageOptions: { globals: { btoa: 'readonly', URL: 'readonly' } },
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*'] }] },
   },
   // What these pass to the page runs in the browser.

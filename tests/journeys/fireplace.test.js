@@ -43,7 +43,7 @@ test('an uploaded video plays, and on cellular waits for a tap and plays the low
   const choose = () => phone.tap('Choose a video');
   await phone.pickFiles(choose, { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('notes') });
   await phone.sees(/not a video/);
-  const buffer = makeVideo('-f lavfi -i testsrc=s=320x180:r=5:d=30');
+  const buffer = makeVideo('-f lavfi -i testsrc=s=160x90:r=15:d=30');
   await phone.pickFiles(choose, { name: 'clip.mp4', mimeType: 'video/mp4', buffer });
   await phone.sees(/Uploading uses about/);
   await phone.fill('Title', 'Weaving a kiondo');
@@ -53,7 +53,7 @@ test('an uploaded video plays, and on cellular waits for a tap and plays the low
   await phone.sees(/will upload when you are back online/);
   await phone.shot('fireplace-unsent');
   await phone.setOffline(false);
-  await phone.tap(/^Weaving a kiondo, 0:30/, { timeout: 90_000 });
+  await phone.tap(/^Weaving a kiondo, 0:30/, { timeout: 60_000 });
   await plays(phone, 'standard');
 
   const [{ id }] = (await maker.get('/videos?scope=mine')).items;

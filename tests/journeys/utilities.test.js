@@ -2,13 +2,17 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
+import { eventually } from '../support/eventually.js';
 import { importZip, utilityZip } from '../support/utilities.js';
 import { startJourneys } from './support/index.js';
 import { keptOffline } from './support/kept-offline.js';
 
 const { server, open } = await startJourneys();
 
-const insideOf = ({ page }) => page.frameLocator('iframe').frameLocator('iframe');
+// Playwright's frame locators do not look into an XHTML page.
+const insideOf = ({ page }) =>
+  eventually(() => page.frames().find((frame) => frame.url() === 'about:srcdoc') ?? assert.fail('No utility is open'));
+const shows = async (phone, words) => (await insideOf(phone)).getByText(words).waitFor();
 const press = (inside, name) =>
   inside
     .getByRole('button', { name, exact: typeof name === 'string' })
@@ -32,7 +36,7 @@ test('check 10: a downloaded utility opens and works after a reload with no netw
   await phone.page.reload();
   await phone.tap('Open: Counting and sums');
 
-  const inside = insideOf(phone);
+  const inside = await insideOf(phone);
   await press(inside, /^Add/);
   for (let question = 0; question < 8; question++) {
     const [first, second] = (await inside.getByText(/= \?/).textContent()).match(/\d+/g).map(Number);
@@ -43,13 +47,13 @@ test('check 10: a downloaded utility opens and works after a reload with no netw
   await inside.getByText('8 of 8 right first time').waitFor();
   await phone.shot('utility-finished');
   await phone.page.reload();
-  await inside.getByRole('button', { name: 'Add Stars: 3 of 3' }).waitFor();
+  await (await insideOf(phone)).getByRole('button', { name: 'Add Stars: 3 of 3' }).waitFor();
   await phone.shot('utility-counting');
 });
 
 test('the other three work, in the user’s money and measures, and right to left in Arabic', async () => {
   const phone = await open(await server.signIn({ country: 'NG' }), '/utilities');
-  const inside = await openUtility(phone, 'Market maths');
+  let inside = await openUtility(phone, 'Market maths');
   await press(inside, /^Give change/);
   await press(inside, '5');
   await phone.shot('utility-give');
@@ -61,7 +65,7 @@ test('the other three work, in the user’s money and measures, and right to lef
   await phone.shot('utility-change');
   await phone.tap('Back');
 
-  await openUtility(phone, 'Weights and measures');
+  inside = await openUtility(phone, 'Weights and measures');
   await inside.getByLabel('Measure', { exact: true }).selectOption('Mudu');
   await inside.getByLabel('Amount').fill('4');
   await inside.getByLabel(/^Size in your market/).fill('1.25');
@@ -69,7 +73,7 @@ test('the other three work, in the user’s money and measures, and right to lef
   await phone.shot('utility-measures');
   await phone.tap('Back');
 
-  await openUtility(phone, 'Letters and first words');
+  inside = await openUtility(phone, 'Letters and first words');
   await inside.getByLabel('Language').selectOption('ar');
   assert.equal(await inside.locator('html').getAttribute('dir'), 'rtl');
   await press(inside, /^تعلّم الحروف/);
@@ -101,12 +105,12 @@ test('an update that arrives damaged keeps the installed version, and a whole on
   await phone.tap('Update: Greeting');
   await phone.sees(/did not arrive whole/);
   await phone.tap('Open: Greeting');
-  await insideOf(phone).getByText('Edition 1').waitFor();
+  await shows(phone, 'Edition 1');
   await phone.tap('Back');
   await phone.tap('Update: Greeting');
   await phone.button('Update: Greeting').waitFor({ state: 'hidden' });
   await phone.tap('Open: Greeting');
-  await insideOf(phone).getByText('Edition 2').waitFor();
+  await shows(phone, 'Edition 2');
   await phone.tap('Back');
   await phone.tap('Remove: Greeting');
   await phone.tap('Remove');
