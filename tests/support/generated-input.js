@@ -8,7 +8,7 @@ const AWKWARD_TEXT = [
 const DATES = ['2027-03-05', '2031-12-31', '0000-01-01', '9999-12-31', '2024-02-29'];
 const TIMES = ['T10:00:00Z', 'T23:59:60Z', 'T00:00:00+23:59', 't10:00:00.123456789z', ' 10:00:00+03'];
 
-const BROKEN = fc.oneof(
+export const BROKEN = fc.oneof(
   fc.constantFrom(
     null,
     true,
