@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { allowedActions } from '../../../domain/chat/messages.js';
 import { inTransaction } from '../../core/database/transaction.js';
+import { checkAccess } from '../../core/identity.js';
 import { badField, forbidden } from '../../core/refusal.js';
 import { releaseMedia } from './chat-media.js';
 import { changeMessage, withDetails } from './log.js';
@@ -67,5 +68,6 @@ export const deleteMessage = (ctx, user, id) =>
     if (row.removal && row.removal !== 'hidden') return undefined;
     const isOwnAndHidden = row.removal && row.senderId === user.id;
     if (!may.delete && !isOwnAndHidden) throw forbidden('cannot_delete_message');
+    if (row.senderId !== user.id) checkAccess('active', user);
     return eraseMessage(ctx, id, 'deleted');
   });

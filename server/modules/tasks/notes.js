@@ -127,8 +127,10 @@ export const editNote = (ctx, user, id, { shared, conflicted }) =>
   });
 
 export const setNoteDeleted = (ctx, user, id, isDeleted) =>
-  changeNote(ctx, user, id, (ctx, note, member) => {
+  changeNote(ctx, user, id, async (ctx, note, member) => {
     if (!mayDeleteNote(note, member)) throw forbidden('note_owner_only');
+    const isOwnWithdrawal = isDeleted && note.ownerId === user.id;
+    if (note.shared && !isOwnWithdrawal) await checkMayWrite(ctx, user, member);
     if (!isDeleted) checkUndoable(ctx, note);
     return { deletedAt: isDeleted ? (note.deletedAt ?? ctx.clock.now()) : null };
   });
