@@ -4,6 +4,8 @@ export const MEDIA_LIMITS = {
   uploadBytes: 25 * MB,
   videoBytes: 250 * MB,
   picturePixels: 120_000_000,
+  // Interlaced pictures, GIFs and HEICs cannot be shrunk as they are read, so the whole of one is held in memory.
+  wholePictureBytes: 200 * MB,
   pictureSide: 1280,
   // A moderator must be able to read the small print.
   credentialSide: 2400,

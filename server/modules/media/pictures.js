@@ -4,12 +4,22 @@ import { MEDIA_LIMITS } from '../../../domain/limits/media.js';
 import { Refusal, tooLarge, unsupported } from '../../core/refusal.js';
 
 const PLACEHOLDER_SIDE = 16;
+const RGBA_BYTES = 4;
 
 // Uploads are read once, so a cache would only hold memory and deleted files.
 sharp.cache(false);
 
-function checkSize({ width, height }) {
-  if (width * height > MEDIA_LIMITS.picturePixels) throw tooLarge('picture_too_large');
+function checkSize({ width, height }, bytesHeldPerPixel) {
+  const pixels = width * height;
+  if (pixels > MEDIA_LIMITS.picturePixels || pixels * bytesHeldPerPixel > MEDIA_LIMITS.wholePictureBytes) {
+    throw tooLarge('picture_too_large');
+  }
+}
+
+/** A plain JPEG or PNG is shrunk a few lines at a time. Any other is first unpacked whole. */
+function bytesHeldPerPixel({ format, isProgressive, depth }) {
+  if (!isProgressive && ['jpeg', 'png'].includes(format)) return 0;
+  return depth === 'uchar' ? RGBA_BYTES : 2 * RGBA_BYTES;
 }
 
 // sharp's own build cannot read the HEIC that iPhones save.
@@ -17,7 +27,7 @@ async function openHeic(file) {
   const { default: decodeHeic } = await import('heic-decode');
   const images = await decodeHeic.all({ buffer: await readFile(file) });
   try {
-    checkSize(images[0]);
+    checkSize(images[0], RGBA_BYTES);
     const { width, height, data } = await images[0].decode();
     return sharp(data, { raw: { width, height, channels: 4 } });
   } finally {
@@ -28,7 +38,8 @@ async function openHeic(file) {
 async function open(file, contentType) {
   if (/^image\/hei[cf]/.test(contentType)) return openHeic(file);
   const picture = sharp(file, { limitInputPixels: false, failOn: 'error' });
-  checkSize(await picture.metadata());
+  const metadata = await picture.metadata();
+  checkSize(metadata, bytesHeldPerPixel(metadata));
   return picture.rotate();
 }
 
