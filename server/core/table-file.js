@@ -1,9 +1,9 @@
 import { readFile, stat } from 'node:fs/promises';
 import { stripInvisible } from '../../domain/digits.js';
+import { TABLE_LIMITS } from '../../domain/limits/table-file.js';
 import { foldForSearch } from '../../domain/text.js';
 import { badRequest, tooLarge } from './refusal.js';
 import { gridsOf } from './table-file/grids.js';
-import { TABLE_LIMITS } from './table-file/limits.js';
 
 export { TABLE_LIMITS };
 

@@ -86,8 +86,13 @@ async function tryAsBlocked(rows, listeners) {
 }
 
 test('the table has every route and socket event, and no others', async () => {
-  const served = [...(await listRoutes(server.visitor)).map(({ name }) => name), ...events.map(({ type }) => `FRAME ${type}`)];
-  const listed = Object.values(ACCESS_TABLE).flatMap(rowsOf).map(({ name }) => name);
+  const served = [
+    ...(await listRoutes(server.visitor)).map(({ name }) => name),
+    ...events.map(({ type }) => `FRAME ${type}`),
+  ];
+  const listed = Object.values(ACCESS_TABLE)
+    .flatMap(rowsOf)
+    .map(({ name }) => name);
   const missing = served.filter((name) => !listed.includes(name));
   assert.deepEqual({ missing, gone: listed.filter((name) => !served.includes(name)) }, { missing: [], gone: [] });
 });
@@ -95,7 +100,10 @@ test('the table has every route and socket event, and no others', async () => {
 for (const [name, section] of Object.entries(ACCESS_TABLE)) {
   test(`access to ${name}`, async () => {
     const listeners = [];
-    const faults = [...(await tryAsEach(rowsOf(section), listeners)), ...(await tryAsBlocked(rowsOf(section), listeners))];
+    const faults = [
+      ...(await tryAsEach(rowsOf(section), listeners)),
+      ...(await tryAsBlocked(rowsOf(section), listeners)),
+    ];
     for (const user of listeners) {
       await user.socket.close();
       faults.push(...leaksTo(user, JSON.stringify(user.socket.frames)).map((text) => `${user.name} heard "${text}"`));

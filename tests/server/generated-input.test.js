@@ -41,7 +41,8 @@ const idsByTable = await sampleIds();
 const anyId = fc.oneof(fc.uuid(), fc.constantFrom(...users.map(({ id }) => id)), ...Object.values(idsByTable));
 
 const sample = (arbitrary, numRuns = INPUTS_PER_ROUTE) => fc.sample(arbitrary, { seed: SEED, numRuns });
-const mostlyValid = (schema) => fc.oneof({ weight: 3, arbitrary: validInput(schema, anyId) }, brokenInput(schema, anyId));
+const mostlyValid = (schema) =>
+  fc.oneof({ weight: 3, arbitrary: validInput(schema, anyId) }, brokenInput(schema, anyId));
 
 function schemaOf({ parameters }, place) {
   const own = parameters.filter((parameter) => parameter.in === place);
@@ -66,7 +67,8 @@ function requestsFor(route) {
   });
 }
 
-const mapValues = (object, change) => Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
 const asQuery = (query) =>
   mapValues(query, (value) => (typeof value === 'object' ? JSON.stringify(value) : `${value}`).slice(0, 1000));
 
@@ -80,7 +82,11 @@ async function faultsOfRequest(user, method, url, body) {
 
 async function faultsOfFrame(socket, frame) {
   const refusals = (await sendAndWait(socket, frame)).flatMap(({ error }) => error ?? []);
-  return faultIn(refusals.some(({ status }) => status >= 500), JSON.stringify(frame), JSON.stringify(refusals));
+  return faultIn(
+    refusals.some(({ status }) => status >= 500),
+    JSON.stringify(frame),
+    JSON.stringify(refusals),
+  );
 }
 
 test('no frame made from a socket event’s schema, valid or broken, gives a server error', async () => {
@@ -99,7 +105,10 @@ function changesTo(working = {}, schema = {}) {
   if (names.length === 0) return [];
   const changeOf = (name) => {
     const field = schema.properties?.[name];
-    return (field ? fc.oneof({ weight: 4, arbitrary: validInput(field, anyId) }, BROKEN) : BROKEN).map((value) => ({ ...working, [name]: value }));
+    return (field ? fc.oneof({ weight: 4, arbitrary: validInput(field, anyId) }, BROKEN) : BROKEN).map((value) => ({
+      ...working,
+      [name]: value,
+    }));
   };
   return sample(fc.oneof(...names.map(changeOf)), Math.ceil(INPUTS_PER_ROUTE / 3));
 }
@@ -115,13 +124,16 @@ test('no change to one field of a request that would succeed gives a server erro
       if (method === 'FRAME') {
         const [{ frame }, socket] = [await makeRequest(cast), await user.connect()];
         const { schema } = events.find(({ type }) => type === target);
-        for (const changed of changesTo(frame, schema)) faults.push(...(await faultsOfFrame(socket, { ...changed, type: target })));
+        for (const changed of changesTo(frame, schema))
+          faults.push(...(await faultsOfFrame(socket, { ...changed, type: target })));
       } else if (route.body) {
         const request = await makeRequest(cast);
-        for (const body of changesTo(request.body, route.body)) faults.push(...(await faultsOfRequest(user, method, pathOf(target, request), body)));
+        for (const body of changesTo(request.body, route.body))
+          faults.push(...(await faultsOfRequest(user, method, pathOf(target, request), body)));
       } else if (hasQuery(route) && target.includes(':id')) {
         const request = await makeRequest(cast);
-        for (const query of changesTo(request.query, schemaOf(route, 'query'))) faults.push(...(await faultsOfRequest(user, method, pathOf(target, { ...request, query: asQuery(query) }))));
+        for (const query of changesTo(request.query, schemaOf(route, 'query')))
+          faults.push(...(await faultsOfRequest(user, method, pathOf(target, { ...request, query: asQuery(query) }))));
       }
     }
   }
@@ -176,6 +188,8 @@ const WHOLE_LISTS = {
   'GET /me/tasks': 'TASK_LIMITS.mineListed',
   'GET /me/stall': 'MARKET_LIMITS.productsEver, kept on the phone and then fetched as changes',
   'GET /me/farms': 'FARM_LIMITS.farmsPerOwner',
+  'GET /provider': 'SERVICE_LIMITS.servicesPerProvider',
+  'GET /providers/:id': 'SERVICE_LIMITS.servicesPerProvider',
   'GET /orders/summary': 'The few best sellers',
   'GET /places': 'The best PLACE_LIMITS.results',
   'GET /places/nearby': 'The nearest PLACE_LIMITS.results',

@@ -2,8 +2,8 @@ import { isUtf8 } from 'node:buffer';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { parse } from 'csv-parse/sync';
+import { TABLE_LIMITS } from '../../../domain/limits/table-file.js';
 import { badRequest, tooLarge, unsupported } from '../refusal.js';
-import { TABLE_LIMITS } from './limits.js';
 
 // A grid is a list of `{line, cells}`. A file offers several: its sheets, or its text split at each separator.
 

@@ -1,7 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
-import { TABLE_LIMITS } from './limits.js';
+import { TABLE_LIMITS } from '../../../domain/limits/table-file.js';
 
 const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
 

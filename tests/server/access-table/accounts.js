@@ -83,7 +83,10 @@ export default {
       },
     ],
     // The answer repeats the number that was asked for, which is why it is an outsider's.
-    'POST /users/lookup': [unblocked(SIGNED_IN), async (cast) => ({ body: { phones: [(await outsider(cast)).phone] } })],
+    'POST /users/lookup': [
+      unblocked(SIGNED_IN),
+      async (cast) => ({ body: { phones: [(await outsider(cast)).phone] } }),
+    ],
     'GET /users/:id': [SIGNED_IN, on(({ owner }) => owner)],
     'PUT /blocks/:userId': [SIGNED_IN, aboutOutsider],
     'DELETE /blocks/:userId': [SIGNED_IN, aboutOutsider],

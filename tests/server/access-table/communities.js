@@ -1,17 +1,6 @@
 import { addDays, todayIn } from '../../../domain/dates.js';
 import { caseAbout } from '../../support/moderation.js';
-import {
-  fresh,
-  MEMBER,
-  MEMBERS,
-  on,
-  orModerator,
-  OWNER,
-  sending,
-  shared,
-  SIGNED_IN,
-  unblocked,
-} from './people.js';
+import { fresh, MEMBER, MEMBERS, on, orModerator, OWNER, sending, shared, SIGNED_IN, unblocked } from './people.js';
 
 const COMMUNITY = { name: 'Tailors of Nairobi', topic: 'Cutting and sewing' };
 
@@ -33,7 +22,8 @@ const jobFields = () => ({
 
 /** The rows that threads and job adverts have in common. The organizer's are published, and the member's wait. */
 function entryRows(list, fields) {
-  const by = (person) => async (cast) => cast[person].post(`/communities/${(await community(cast)).id}/${list}`, fields());
+  const by = (person) => async (cast) =>
+    cast[person].post(`/communities/${(await community(cast)).id}/${list}`, fields());
   const [published, pending] = [by('owner'), by('member')];
   const listed = (make) => async (cast) => ({ id: (await community(cast)).id, shows: (await make(cast)).id });
   const pendingCase = async (cast) => caseAbout(cast.owner, await pending(cast));

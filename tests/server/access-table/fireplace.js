@@ -15,6 +15,8 @@ const channel = async (cast) => ({ id: (await video(cast)).channelId });
 const eventFields = () => ({ title: fresh('Market day'), startsAt: later(new Date(), DAY), place: 'Gikomba' });
 const event = ({ owner }) => owner.post('/events', eventFields());
 
+// Blocking takes down her channel and her events.
+const TAKEN_DOWN = { blocked: 404 };
 const NOT_THEIRS = { stranger: 400, member: 400, moderator: 400 };
 
 export default {
@@ -25,7 +27,8 @@ export default {
     'GET /videos/:id/low.mp4 (hidden)': [orModerator(OWNER), on(hiddenVideo), { nobody: 404 }],
     'GET /videos/:id/standard.mp4': [ANYONE, on(video)],
     'GET /videos/:id/standard.mp4 (hidden)': [orModerator(OWNER), on(hiddenVideo), { nobody: 404 }],
-    'GET /media/:id (a video as it was uploaded)': [OWNER, on(filmUpload)],
+    // It still has its metadata, such as where it was filmed.
+    'GET /media/:id (a video as it was uploaded)': [NO_ONE, on(filmUpload)],
     'GET /videos': [SIGNED_IN],
     'GET /videos (hidden)': [NO_ONE, listing(hiddenVideo, { scope: 'all' })],
     'POST /videos': [
@@ -35,7 +38,7 @@ export default {
     ],
     'GET /channels': [SIGNED_IN],
     'GET /me/fireplace': [OWNER, listing(channel)],
-    'PUT /channels/:id/follow': [SIGNED_IN, channel],
+    'PUT /channels/:id/follow': [SIGNED_IN, channel, TAKEN_DOWN],
     'DELETE /channels/:id/follow': [SIGNED_IN, channel],
     'DELETE /videos/:id': [OWNER, on(video)],
   },
@@ -48,7 +51,7 @@ export default {
       NOT_THEIRS,
     ],
     'GET /events': [SIGNED_IN],
-    'POST /events/:id/cancel': [OWNER, on(event)],
+    'POST /events/:id/cancel': [OWNER, on(event), TAKEN_DOWN],
   },
 
   utilities: {

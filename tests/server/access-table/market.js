@@ -42,7 +42,7 @@ async function linked(cast) {
 
 const stocked = async (cast) => ({ id: (await promoted(cast)).stallId });
 
-// A blocked seller's stall is delisted: she still reads it, and the public does not.
+// A blocked seller's stall is delisted.
 const DELISTED = { blocked: 404 };
 
 export default {

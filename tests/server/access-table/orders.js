@@ -18,15 +18,13 @@ import {
 } from './people.js';
 
 /** The member's order from the owner, for delivery, after these steps. */
-const orderAfter =
-  (steps, fields) =>
-  async (cast) => {
-    const { member, owner } = cast;
-    const delivery = { fulfilment: 'delivery', address: secret(fresh('Ngong Road'), member, owner), saveAddress: true };
-    let order = await place(member, [[await product(cast), 2]], { ...delivery, ...fields });
-    for (const name of steps) order = await step(name === 'pay' ? member : owner, order, name);
-    return order;
-  };
+const orderAfter = (steps, fields) => async (cast) => {
+  const { member, owner } = cast;
+  const delivery = { fulfilment: 'delivery', address: secret(fresh('Ngong Road'), member, owner), saveAddress: true };
+  let order = await place(member, [[await product(cast), 2]], { ...delivery, ...fields });
+  for (const name of steps) order = await step(name === 'pay' ? member : owner, order, name);
+  return order;
+};
 
 const unpaid = orderAfter([]);
 const paid = orderAfter(['pay']);
@@ -108,7 +106,10 @@ export default {
       except(SIGNED_IN, 'owner', 'blocked'),
       async (cast) => ({ body: await haggle(cast) }),
     ],
-    'POST /offers (to a buyer)': [unblocked(OWNER), async (cast) => ({ body: await offerToMember(cast), shows: '"status":"open"' })],
+    'POST /offers (to a buyer)': [
+      unblocked(OWNER),
+      async (cast) => ({ body: await offerToMember(cast), shows: '"status":"open"' }),
+    ],
     'GET /offers/:id': [MEMBERS, on(asked)],
     'POST /offers/:id/accept': [unblocked(OWNER), on(asked)],
     'POST /offers/:id/decline': [unblocked(OWNER), on(asked), { member: 409 }],
@@ -129,7 +130,10 @@ export default {
     ],
     'GET /ratings': [
       SIGNED_IN,
-      async (cast) => ({ shows: (await rating(cast)).id, query: { targetType: 'stall', targetId: (await stall(cast)).id } }),
+      async (cast) => ({
+        shows: (await rating(cast)).id,
+        query: { targetType: 'stall', targetId: (await stall(cast)).id },
+      }),
     ],
     'GET /ratings/of/:sourceId': [
       MEMBERS,

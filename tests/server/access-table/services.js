@@ -1,7 +1,19 @@
 import { DAY, later } from '../../../domain/durations.js';
 import { book, NAIROBI, offer, sendCredential } from '../../support/services.js';
 import { uploadBy } from './accounts.js';
-import { asking, except, listing, MEMBERS, on, OWNER, secret, sending, shared, SIGNED_IN, unblocked } from './people.js';
+import {
+  asking,
+  except,
+  listing,
+  MEMBERS,
+  on,
+  OWNER,
+  secret,
+  sending,
+  shared,
+  SIGNED_IN,
+  unblocked,
+} from './people.js';
 
 let pinsMade = 0;
 
@@ -64,7 +76,10 @@ export default {
     'GET /farms/:id': [SIGNED_IN, on(farm)],
     'GET /farms': [SIGNED_IN, asking(NAIROBI)],
     'GET /farms/promoted': [SIGNED_IN, asking(NAIROBI)],
-    'GET /directions': [SIGNED_IN, async (cast) => ({ query: { toType: 'farm', toId: (await farm(cast)).id, ...NAIROBI } })],
+    'GET /directions': [
+      SIGNED_IN,
+      async (cast) => ({ query: { toType: 'farm', toId: (await farm(cast)).id, ...NAIROBI } }),
+    ],
     'GET /me/farms': [OWNER, listing(farm)],
     'POST /farms': [unblocked(SIGNED_IN), sending({ ...FARM, ...NAIROBI })],
     'PATCH /farms/:id': [unblocked(OWNER), on(farm, { body: { name: 'Tigoni Greens' } })],

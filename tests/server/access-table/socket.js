@@ -38,10 +38,7 @@ const CALL_SIGNALS = {
     NOT_SEATED,
   ],
   leave: [MEMBERS, signal('leave')],
-  sync: [
-    MEMBER,
-    async (cast) => ({ frame: { action: 'sync', id: 'asking' }, shows: (await ringing(cast)).callId }),
-  ],
+  sync: [MEMBER, async (cast) => ({ frame: { action: 'sync', id: 'asking' }, shows: (await ringing(cast)).callId })],
 };
 
 export default {

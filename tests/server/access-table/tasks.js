@@ -71,6 +71,7 @@ export default {
     'PATCH /notes/:id (sharing it)': [unblocked(MEMBER), on(privateNote, { body: { shared: true } })],
     'PATCH /notes/:id (taking it back)': [OWNER, on(sharedNote, { body: { shared: false } })],
     'DELETE /notes/:id (shared)': [OWNER, on(sharedNote)],
+    'DELETE /notes/:id (a member’s, shared)': [unblocked(MEMBERS), on(noteOf('member', true))],
     'DELETE /notes/:id (private)': [MEMBER, on(privateNote)],
     'POST /notes/:id/restore': [unblocked(OWNER), on(deleted('notes', sharedNote))],
   },

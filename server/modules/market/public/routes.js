@@ -44,7 +44,7 @@ async function productsOnSale(ctx, stall) {
 export function addPublicPages(app, ctx) {
   function addPage(path, summary, draw) {
     // A link that was cut short in a message should end at our page, not at a JSON error.
-    const params = s.object({ id: s.string });
+    const params = s.object({ id: { ...s.string, maxLength: 100 } });
     app.get(path, s.route({ summary, access: 'public', params, result: null }), async (request, reply) => {
       await reply.helmet(HEADERS);
       reply.type('text/html; charset=utf-8');
