@@ -24,7 +24,11 @@ module.exports = {
       white: '#FFFFFF',
       ...mapTokens(PALETTES.light, ([name]) => [kebab(name), `var(--${kebab(name)})`]),
     },
-    extend: { borderRadius: mapTokens(RADII, ([name, radius]) => [name, `${radius}px`]) },
+    extend: {
+      borderRadius: mapTokens(RADII, ([name, radius]) => [name, `${radius}px`]),
+      // On phones nativewind has a width of this name, which would draw our `border-hairline` on all four sides.
+      borderWidth: { hairline: undefined },
+    },
   },
   plugins: [
     ({ addBase }) =>

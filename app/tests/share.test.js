@@ -21,6 +21,6 @@ test.each([
   [{ name: 'photo.webp', type: 'image/webp', uri: 'file:///media/photo' }, 'pixels'],
 ])('a file is shared under its own name and type', async (file, content) => {
   await shareFile(file);
-  expect(shareAsync).toHaveBeenLastCalledWith(`file:///cache/${file.name}`, { mimeType: file.type });
-  expect(written.get(`file:///cache/${file.name}`)).toBe(content);
+  expect(shareAsync).toHaveBeenLastCalledWith(`file:///cache/shared/${file.name}`, { mimeType: file.type });
+  expect(written.get(`file:///cache/shared/${file.name}`)).toBe(content);
 });

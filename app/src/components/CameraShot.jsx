@@ -1,8 +1,9 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppModal from './AppModal';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
@@ -22,7 +23,7 @@ const CameraShot = ({ onAnswer }) => {
   };
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={() => onAnswer()}>
+    <AppModal animationType="fade" onRequestClose={() => onAnswer()}>
       <View
         className="flex-1 justify-between bg-black"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
@@ -68,7 +69,7 @@ const CameraShot = ({ onAnswer }) => {
           />
         </View>
       </View>
-    </Modal>
+    </AppModal>
   );
 };
 

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import IconButton from './IconButton';
 import Text from './Text';
+import { useAndroidBack } from './use-android-back';
 import { useGoBack } from './use-go-back';
 
 /** `start` replaces the back button. `children` replace the centred title and take all the room. */
 const Header = ({ title, subtitle, start, onBack, actions, children }) => {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  useAndroidBack(Boolean(onBack), onBack);
   const [actionsWidth, setActionsWidth] = useState(0);
   const lead =
     start === undefined ? <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack ?? goBack} /> : start;

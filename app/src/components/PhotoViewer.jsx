@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppModal from './AppModal';
 import IconButton from './IconButton';
 import ModalLayer from './ModalLayer';
 import Picture from './Picture';
@@ -16,13 +17,7 @@ const PhotoViewer = ({ photos, index = 0, isPrivate, actions, onClose }) => {
   const photo = photos[Math.min(at, photos.length - 1)];
   const turn = (step) => setAt((now) => Math.max(0, Math.min(photos.length - 1, now + step)));
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t('common.photo')}
-      onRequestClose={onClose}
-    >
+    <AppModal animationType="fade" aria-label={t('common.photo')} onRequestClose={onClose}>
       <View className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <View className="min-h-[50px] flex-row items-center gap-1 px-1">
           <IconButton icon="close" color="white" label={t('common.close')} onPress={onClose} />
@@ -66,7 +61,7 @@ const PhotoViewer = ({ photos, index = 0, isPrivate, actions, onClose }) => {
         )}
       </View>
       <ModalLayer />
-    </Modal>
+    </AppModal>
   );
 };
 

@@ -8,6 +8,9 @@ import OfflineBanner from './OfflineBanner';
 /** Among the tabs, what a header shows in the place of its back button. */
 export const TabStartContext = createContext();
 
+/** How far down the window screens start, as under a call's bar. */
+export const ScreenTopContext = createContext(0);
+
 /**
  * The frame of every page. `scroll` pads and scrolls the content; `footer` stays at the foot, above the keyboard.
  * `header` replaces the standard one (`null` for none), which takes `title`, `subtitle`, `actions` and `onBack`.
@@ -15,11 +18,12 @@ export const TabStartContext = createContext();
 const Screen = ({ header, scroll, footer, children, ...headerProps }) => {
   const insets = useSafeAreaInsets();
   const tabStart = useContext(TabStartContext);
+  const top = useContext(ScreenTopContext);
   return (
     <View className="flex-1 bg-surface" style={{ paddingTop: insets.top }}>
       {header === undefined ? <Header start={tabStart} {...headerProps} /> : header}
       <OfflineBanner />
-      <KeyboardRoom inset={tabStart ? 0 : insets.bottom}>
+      <KeyboardRoom top={top} inset={tabStart ? 0 : insets.bottom}>
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-4 p-4">
             {children}

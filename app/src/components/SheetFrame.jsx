@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '../helpers/tokens';
+import AppModal from './AppModal';
 import IconButton from './IconButton';
 import KeyboardRoom from './KeyboardRoom';
 import Rise from './Rise';
@@ -14,7 +15,7 @@ const SheetFrame = ({ visible = true, onClose, title, footer, flush, tall, above
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <AppModal transparent aria-label={title} onRequestClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-black/50" />
       <KeyboardRoom>
         <View
@@ -56,7 +57,7 @@ const SheetFrame = ({ visible = true, onClose, title, footer, flush, tall, above
         </View>
       </KeyboardRoom>
       {above}
-    </Modal>
+    </AppModal>
   );
 };
 

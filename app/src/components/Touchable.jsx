@@ -6,7 +6,8 @@ const Touchable = ({ className, label, disabled, ...props }) => (
   <Pressable
     role="button"
     aria-label={label}
-    disabled={disabled}
+    // Android crashes on a state that is not a boolean.
+    disabled={Boolean(disabled)}
     className={clsx('active:opacity-60', disabled && 'opacity-40', className)}
     {...props}
   />

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { afterModalExit } from './modal-exit';
 
 /** The one question or menu that is open. DialogHost draws it. */
 export const useDialog = create(() => ({ dialog: null }));
@@ -12,8 +13,8 @@ const ask = (dialog) =>
 export const answerDialog = (answer) => {
   const { dialog } = useDialog.getState();
   useDialog.setState({ dialog: null });
-  // iOS shows nothing new (a picker, another sheet) until this sheet has gone.
-  requestAnimationFrame(() => dialog?.resolve(answer));
+  // The answer may open a picker or the share sheet.
+  requestAnimationFrame(() => afterModalExit(() => dialog?.resolve(answer)));
 };
 
 /** Shows a component of its own making, and resolves to what it gives its `onAnswer`. */

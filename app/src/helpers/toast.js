@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { create } from 'zustand';
 import { errorText } from './i18n';
@@ -9,6 +10,8 @@ export const useToast = create(() => ({ shown: null }));
 export const toast = (message, { action, failed } = {}) => {
   const shown = { message, action, failed };
   useToast.setState({ shown });
+  // A phone's screen reader does not read out an `alert` by itself.
+  AccessibilityInfo.announceForAccessibility(message);
   showMessage({
     ...shown,
     duration: action || failed ? 5000 : 2500,

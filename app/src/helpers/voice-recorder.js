@@ -1,4 +1,5 @@
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { useKeepAwake } from './keep-awake';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { ApiError } from './api-error';
 import { callOwnsSound, onCallTakingSound } from './sound-owner';
@@ -25,6 +26,8 @@ const levelOf = (decibels = SILENCE_DB) => Math.min(100, Math.max(0, 100 * (1 - 
  */
 export const useVoiceRecording = () => {
   const recorder = useAudioRecorder(SPEECH);
+  // A phone that locks its screen takes the microphone away.
+  useKeepAwake();
   const [heard, setHeard] = useState({ durationMs: 0, levels: Array(LEVELS_SHOWN).fill(0) });
   const [error, setError] = useState(null);
   const finish = useRef();

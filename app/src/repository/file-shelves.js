@@ -1,4 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+/** Where Expo's modules and `shareFile` leave full-size photos, recordings and documents in the cache folder. */
+const SCRATCH = [
+  'Audio',
+  'Camera',
+  'DocumentPicker',
+  'ExpoAudio',
+  'ImageManipulator',
+  'ImagePicker',
+  'VideoThumbnails',
+  'shared',
+];
 
 const createShelf = (root, folderName) => {
   const folder = () => new Directory(root(), folderName);
@@ -30,6 +43,12 @@ export const keptShelf = createShelf(() => Paths.document, 'kept');
 
 /** Downloaded private media, which can be fetched again. */
 export const mediaShelf = createShelf(() => Paths.cache, 'media');
+
+/** Whatever is still wanted has been copied to a shelf. */
+export const clearScratch = () =>
+  Promise.allSettled(SCRATCH.map((name) => createShelf(() => Paths.cache, name).clear()));
+
+export const forgetPictures = () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 
 /** What `FormData` needs to send the file at `uri`, or null if it has gone. The server works out the real type. */
 export const formPart = async (uri) => {

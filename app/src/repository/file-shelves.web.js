@@ -33,4 +33,8 @@ export const keptShelf = createShelf('files');
 
 export const mediaShelf = createShelf('media');
 
+// A browser keeps no files for a page beyond the shelves, and its picture cache is its own.
+export const clearScratch = async () => {};
+export const forgetPictures = async () => {};
+
 export const formPart = (uri) => readBlob(uri).catch(() => null);

@@ -1,6 +1,6 @@
 import { ApiError } from '../helpers/api-error';
 import { newId } from '../helpers/ids';
-import { keptShelf, mediaShelf } from './file-shelves';
+import { clearScratch, forgetPictures, keptShelf, mediaShelf } from './file-shelves';
 
 const LOCAL = 'local:';
 const MEDIA_BYTES = 100_000_000;
@@ -57,6 +57,7 @@ export const keepAsMedia = async (keptUri, url) => {
 };
 
 export const pruneMedia = async () => {
+  await clearScratch();
   let total = 0;
   for (const { name, size } of (await mediaShelf.list()).sort((a, b) => b.savedAt - a.savedAt)) {
     total += size;
@@ -64,4 +65,4 @@ export const pruneMedia = async () => {
   }
 };
 
-export const wipeFiles = () => Promise.all([keptShelf.clear(), mediaShelf.clear()]);
+export const wipeFiles = () => Promise.all([keptShelf.clear(), mediaShelf.clear(), clearScratch(), forgetPictures()]);

@@ -1,7 +1,8 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lazy } from '../../components/lazy';
+import { ScreenTopContext } from '../../components/Screen';
 import { useCall } from '../../repository/call';
 import { useOnline } from '../../repository/connection';
 
@@ -16,6 +17,7 @@ const CallFrame = ({ children }) => {
   const hasBar = useCall(({ call, isMinimized }) => Boolean(call) && isMinimized);
   const insets = useSafeAreaInsets();
   const inner = useMemo(() => (hasBar ? { ...insets, top: 0 } : insets), [hasBar, insets]);
+  const [top, setTop] = useState(0);
 
   // A phone must not ring with nothing on the screen to answer.
   const online = useOnline();
@@ -24,7 +26,11 @@ const CallFrame = ({ children }) => {
   return (
     <View className="flex-1">
       {hasCall && <CallLayer />}
-      <SafeAreaInsetsContext.Provider value={inner}>{children}</SafeAreaInsetsContext.Provider>
+      <View className="flex-1" onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}>
+        <ScreenTopContext value={top}>
+          <SafeAreaInsetsContext.Provider value={inner}>{children}</SafeAreaInsetsContext.Provider>
+        </ScreenTopContext>
+      </View>
     </View>
   );
 };

@@ -1,12 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard } from 'react-native';
 import { dismissCall, minimizeCall } from '../../controllers/calls/actions';
 import { SchemeContext } from '../../helpers/theme';
 import { useCall } from '../../repository/call';
 import CallBar from './CallBar';
 import CallScreen from './CallScreen';
+import CallWindow from './CallWindow';
 import IncomingCall from './IncomingCall';
 import { CALL_COLORS } from './look';
 
@@ -20,11 +21,7 @@ const CallLayer = () => {
   if (!call) return null;
   if (isMinimized) return <CallBar call={call} />;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={call.phase === 'ended' ? dismissCall : minimizeCall}
-    >
+    <CallWindow onRequestClose={call.phase === 'ended' ? dismissCall : minimizeCall}>
       <StatusBar style="light" />
       <SchemeContext.Provider value="dark">
         {/* It takes the focus, or else someone who is typing would decline with their next space. */}
@@ -32,7 +29,7 @@ const CallLayer = () => {
           {call.phase === 'incoming' ? <IncomingCall call={call} /> : <CallScreen call={call} />}
         </LinearGradient>
       </SchemeContext.Provider>
-    </Modal>
+    </CallWindow>
   );
 };
 

@@ -1,0 +1,2 @@
+/** A browser goes on recording with its screen off. */
+export const useKeepAwake = () => {};
