@@ -4,10 +4,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import notifee, { AuthorizationStatus } from 'react-native-notify-kit';
 import { queryClient } from '../src/controllers/queries';
+import { userStorage } from '../src/repository/session';
 import { startRuntime } from '../src/controllers/runtime';
 import { beginSession, endSession } from '../src/controllers/session';
 import { saveNoteText } from '../src/controllers/tasks/notes';
 import { setTaskDone } from '../src/controllers/tasks/tasks';
+import NoteList from '../src/pages/tasks/notes/NoteList';
 import CalculatorSheet from '../src/pages/tasks/calculator/CalculatorSheet';
 import MyTasksButton from '../src/pages/tasks/MyTasksButton';
 
@@ -78,6 +80,19 @@ test('a note typed offline travels as one edit, from the text that it started wi
   await pass(5000);
   const edits = server.requests.filter(({ url }) => url === '/notes/list/edits');
   expect(edits).toMatchObject([{ body: { baseText: 'Rice', text: 'Rice\nSalt' } }]);
+});
+
+test('a note that I wrote in a chat opens offline after a restart, with the cache emptied', async () => {
+  const note = { id: 'a1', conversationId: 'shop', ownerId: 'amina', text: 'Rice', rev: 4, updatedBy: { id: 'amina' } };
+  server.routes['GET /notes?conversationId=shop'] = () => ({ items: [note], next: null });
+  await show(<NoteList chat={{ id: 'shop' }} />);
+  screen.unmount();
+
+  queryClient.clear();
+  await userStorage().cache.remove(...(await userStorage().cache.keys()));
+  setNetwork('none');
+  await show(<NoteList chat={{ id: 'shop' }} />);
+  expect(screen.getByText('Rice')).toBeOnTheScreen();
 });
 
 test('the calculator goes on from a result, and inserts nothing for a broken sum', async () => {

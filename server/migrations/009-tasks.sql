@@ -86,3 +86,5 @@ CREATE TABLE notes (
 CREATE INDEX notes_by_rev ON notes (conversation_id, rev, id);
 CREATE INDEX notes_by_owner ON notes (owner_id, rev);
 CREATE INDEX notes_to_erase ON notes (deleted_at) WHERE deleted_at IS NOT NULL AND text <> '';
+
+CREATE INDEX task_cards ON messages ((details #>> '{card,data,id}')) WHERE details #>> '{card,type}' IN ('task', 'round');

@@ -31,6 +31,18 @@ const sweepAt = (time) => {
   return server.sweep();
 };
 
+for (const type of ['task', 'round']) {
+  test(`a deleted ${type}'s card loses its title, and an undo brings it back`, async () => {
+    const { admin, ben, chat } = await newGroup();
+    const { id } = await admin.post(`${chat}/${type}s`, { title: 'Surprise party' });
+    const cardData = async () => (await list(ben, `${chat}/messages?after=1`)).find(({ card }) => card).card.data;
+    await admin.delete(`/${type}s/${id}`);
+    assert.deepEqual(await cardData(), { id, goneCode: `${type}_gone` });
+    await admin.post(`/${type}s/${id}/restore`, {});
+    assert.deepEqual(await cardData(), { id, title: 'Surprise party' });
+  });
+}
+
 describe('tasks', () => {
   test('a repeated create or tick leaves one task, one card, one line and one alert', async () => {
     const { admin, ben, chat, tasks } = await newGroup();

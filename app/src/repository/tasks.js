@@ -1,9 +1,6 @@
 import { CALCULATOR_LIMITS } from '../../../domain/limits/tasks.js';
 import { createUserStore } from './user-store';
 
-/** Copies of lists that must outlast the evictable cache, by path. */
-export const useKeptLists = createUserStore('kept-lists', () => ({}));
-
 /** What is typed in each conversation's "Add a task" line. */
 export const useTaskDrafts = createUserStore('task-drafts', () => ({}));
 

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { mayPost } from '../../../domain/chat/messages.js';
 import { forbidden, notFound } from '../../core/refusal.js';
-import { postMessage } from '../chat/log.js';
+import { postMessage, reviseMessage } from '../chat/log.js';
 import { findMember, lockConversation, requireMember, requireUnblockedMember } from '../chat/members.js';
 import { findVisibleMessage } from '../chat/message-rows.js';
 
@@ -55,4 +56,17 @@ export async function postLine(ctx, member, code, { userIds, ...params } = {}) {
 export async function postCard(ctx, member, type, { id, title, conversationId }) {
   if (member && !mayPost(member)) return;
   await postMessage(ctx, conversationId, { senderId: member?.id, card: { type, data: { id, title } } });
+}
+
+/** A deleted record's card gives up its title on every device, and an undo brings it back. */
+export async function reviseCard(ctx, type, { id, title, conversationId }, isDeleted) {
+  const message = await ctx.db
+    .selectFrom('messages')
+    .select('id')
+    .where('conversationId', '=', conversationId)
+    .where(sql`details #>> '{card,type}' IN ('task', 'round')`)
+    .where(sql`details #>> '{card,type}' = ${type} AND details #>> '{card,data,id}' = ${id}`)
+    .executeTakeFirst();
+  const data = isDeleted ? { id, goneCode: GONE[`${type}s`] } : { id, title };
+  if (message) await reviseMessage(ctx, message.id, { card: { type, data } });
 }

@@ -8,7 +8,7 @@ import { inTransaction } from '../../core/database/transaction.js';
 import { badField, conflict, forbidden } from '../../core/refusal.js';
 import { memberIdsOf } from '../chat/members.js';
 import { alertRound, announce } from './alerts.js';
-import { openRow, postCard, writerIn } from './conversation.js';
+import { openRow, postCard, reviseCard, writerIn } from './conversation.js';
 import * as fields from './fields.js';
 import { getRound, getVisibleRound } from './read-rounds.js';
 import { nextRev } from './revs.js';
@@ -115,6 +115,7 @@ export async function setRoundDeleted(ctx, user, id, isDeleted) {
     if (isDeleted !== Boolean(round.deletedAt)) {
       fields.checkUndoable(ctx, round);
       await updateRound(ctx, round, { deletedAt: isDeleted ? ctx.clock.now() : null });
+      await reviseCard(ctx, 'round', round, isDeleted);
       await announce(ctx, 'rounds', round.conversationId, await memberIdsOf(ctx, round.conversationId));
     }
     return { ...(await getRound(ctx, user, id)), deleted: isDeleted };

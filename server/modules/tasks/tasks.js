@@ -7,7 +7,7 @@ import { applyOnce, createOnce } from '../../core/database/repeat-safe.js';
 import { inTransaction } from '../../core/database/transaction.js';
 import { badField, conflict, forbidden, notFound } from '../../core/refusal.js';
 import { alertAssigned, alertFinished, announce } from './alerts.js';
-import { findSource, isMember, openRow, postCard, postLine, writerIn } from './conversation.js';
+import { findSource, isMember, openRow, postCard, postLine, reviseCard, writerIn } from './conversation.js';
 import * as fields from './fields.js';
 import { getTask, selectTasks } from './read-tasks.js';
 import { nextRev } from './revs.js';
@@ -181,6 +181,7 @@ export async function setTaskDeleted(ctx, user, id, isDeleted) {
     if (isDeleted !== Boolean(task.deletedAt)) {
       fields.checkUndoable(ctx, task);
       await updateTask(ctx, task, { deletedAt: isDeleted ? ctx.clock.now() : null });
+      await reviseCard(ctx, 'task', task, isDeleted);
       await announce(ctx, 'tasks', task.conversationId, [task.assigneeId]);
     }
     return { ...(await getTask(ctx, id)), deleted: isDeleted };

@@ -1,5 +1,5 @@
 import { plainEmojiText } from '../../../../domain/expressions.js';
-import { t } from '../../helpers/i18n';
+import { errorText, t } from '../../helpers/i18n';
 import { describeCall } from '../calls/wording';
 
 const nameOr = (name) => name || t('messageText.deletedAccount');
@@ -26,6 +26,7 @@ export const messageText = (message) => {
     return worded(`systemLines.${system.code}`, label, { ...people, ...system.params });
   }
   if (body && kind !== 'sticker' && kind !== 'gif') return plainEmojiText(body).replace(/\s+/g, ' ');
+  if (card?.data?.goneCode) return errorText({ code: card.data.goneCode });
   return card ? worded(`messageText.cards.${card.type}`, label, card.data) : t(label);
 };
 

@@ -4,11 +4,13 @@ import { sendMessage } from '../chat/actions';
 import { queueChange, queueDeleted, useSyncedList, useSyncedRecord } from './synced-list';
 import { myself } from './tasks';
 
-/** A conversation's notes, or without one the user's own, which are never evicted from the phone. */
-export const noteList = (conversationId) =>
-  conversationId
-    ? { module: 'notes', path: `/notes?conversationId=${conversationId}`, id: conversationId }
-    : { module: 'notes', path: '/notes', id: currentUser()?.id, isKept: true };
+/** A conversation's notes, or without one My notes. Those that the user wrote are never evicted from the phone. */
+export const noteList = (conversationId) => ({
+  module: 'notes',
+  path: conversationId ? `/notes?conversationId=${conversationId}` : '/notes',
+  id: conversationId || currentUser()?.id,
+  keptFor: currentUser()?.id,
+});
 
 export const useNotes = (conversationId) => useSyncedList(noteList(conversationId));
 

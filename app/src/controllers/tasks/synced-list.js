@@ -1,48 +1,14 @@
 import { useMemo } from 'react';
 import { MINUTE } from '../../../../domain/durations.js';
-import { useKeptLists } from '../../repository/tasks';
-import { api } from '../client';
+import { reportCrash } from '../../helpers/crashes';
 import { outbox, useOutboxItems } from '../outbox';
-import { queryClient, queryKey, useResource } from '../queries';
+import { useResource } from '../queries';
 import { queueWrite, usePendingWrites } from '../writes';
+import { catchUp, takeIn } from './copies';
 
-// A list is `{module, path, id, isKept?}`. The phone's copy is `{rev, byId}`, and asks only for what follows its rev.
-const EMPTY = { rev: 0, byId: {} };
 const NONE = [];
 // Every change is announced, so opening a chat again need not spend data on asking.
 const TRUSTED_MS = 10 * MINUTE;
-
-const keyOf = ({ module, path }) => queryKey(module, path);
-
-/** Records that did not change stay the same objects, so their rows are not drawn again. */
-const withRecords = (copy, records, rev = copy.rev) => {
-  if (!records.length) return copy;
-  const byId = { ...copy.byId };
-  for (const record of records) {
-    if (byId[record.id]?.rev > record.rev) continue;
-    if (record.deleted) delete byId[record.id];
-    else byId[record.id] = record;
-  }
-  return { rev, byId };
-};
-
-const keep = (list, copy) => {
-  if (list.isKept && useKeptLists.getState()[list.path] !== copy) useKeptLists.setState({ [list.path]: copy });
-  return copy;
-};
-
-const catchUp = async (list) => {
-  const current = () => queryClient.getQueryData(keyOf(list)) ?? EMPTY;
-  const since = current().rev;
-  const records = [];
-  let cursor;
-  do {
-    const page = await api.get(list.path, { since, cursor });
-    records.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return keep(list, withRecords(current(), records, records.at(-1)?.rev));
-};
 
 /** Lays waiting edits over records. `isWanted` says which records that the server does not have yet belong here. */
 export const withWaiting = (byId, edits, isWanted = () => true) => {
@@ -75,7 +41,7 @@ const useCopy = (list) =>
     queryFn: () => catchUp(list),
     structuralSharing: false,
     staleTime: TRUSTED_MS,
-    ...(list.isKept && { persist: false, initialData: useKeptLists.getState()[list.path], initialDataUpdatedAt: 0 }),
+    persist: false,
   });
 
 /** A query with `items`: the phone's copy, with the user's unsent changes on top. */
@@ -130,6 +96,6 @@ outbox.on('sent', ({ payload }, answer) => {
   const records = answer.items ?? (answer.share ? [answer.round, answer.share] : [answer]);
   for (const { list, record } of payload.meta.edits) {
     const stored = records.filter(({ id }) => id === record.id);
-    queryClient.setQueryData(keyOf(list), (copy) => copy && keep(list, withRecords(copy, stored)));
+    takeIn(list, stored).catch(reportCrash);
   }
 });

@@ -6,10 +6,10 @@ import { errorText } from '../../../helpers/i18n';
 // A card comes a moment before its record, and must not seem deleted meanwhile.
 const GRACE_MS = 1500;
 
-/** Draws a card's record, or only its `title` while there is none. `goneCode` words a record that was deleted. */
+/** Draws a card's record, or only its `title` while there is none. A deleted one's card has no title, and `goneCode` words that. */
 const CardFrame = ({ caption, title, query, goneCode, children }) => {
   const isMissing = !query.item && Boolean(query.data) && !query.isFetching;
-  const isGone = useSettled(isMissing, GRACE_MS) && isMissing;
+  const isGone = (useSettled(isMissing, GRACE_MS) && isMissing) || !title;
   return (
     <View className="pt-2">
       <Text variant="meta" bold color="primary" className="px-3">
@@ -18,9 +18,8 @@ const CardFrame = ({ caption, title, query, goneCode, children }) => {
       {children || (
         <View className="min-h-[56px] justify-center px-3 py-2">
           <Text variant="title" color="secondary" numberOfLines={2}>
-            {title}
+            {isGone ? errorText({ code: goneCode }) : title}
           </Text>
-          {isGone && <Text variant="meta">{errorText({ code: goneCode })}</Text>}
         </View>
       )}
     </View>
