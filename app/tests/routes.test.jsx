@@ -19,7 +19,7 @@ jest.mock('expo-contacts', () => ({ getPermissionsAsync: async () => ({ granted:
 jest.mock('react-native-webview', () => ({ WebView: () => null }));
 jest.mock('expo-video', () => {
   const player = { addListener: () => ({ remove() {} }), replaceAsync: async () => {}, play() {}, pause() {} };
-  return { useVideoPlayer: () => player, VideoView: () => null };
+  return { useVideoPlayer: () => player, VideoView: () => null, setVideoCacheSizeAsync: async () => {} };
 });
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';

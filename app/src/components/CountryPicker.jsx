@@ -5,6 +5,7 @@ import { countryFlag, countryPack } from '../../../domain/countries.js';
 import { foldForSearch } from '../../../domain/text.js';
 import { useServedCountries } from '../controllers/accounts';
 import { inDigitOrder } from '../helpers/i18n';
+import { byName } from '../helpers/person-name';
 import EmptyState from './EmptyState';
 import Icon from './Icon';
 import Row from './Row';
@@ -19,7 +20,7 @@ const CountryPicker = ({ value, onChange, onClose, withDialCodes }) => {
   const countries = useServedCountries()
     .map((code) => ({ ...countryPack(code), name: t(`countries.${code}`) }))
     .filter(({ name, dialCode }) => foldForSearch(`${name} ${dialCode}`).includes(foldForSearch(search)))
-    .sort((one, other) => (other.code === value) - (one.code === value) || one.name.localeCompare(other.name));
+    .sort((one, other) => (other.code === value) - (one.code === value) || byName(one, other));
 
   return (
     <Sheet tall title={t('common.country')} onClose={onClose}>

@@ -4,6 +4,7 @@ import { ACCOUNT_LIMITS } from '../../../domain/limits/accounts.js';
 import { formatPhone, parsePhone } from '../../../domain/phone.js';
 import { mayReadContacts, readContacts } from '../helpers/contacts';
 import { inDigitOrder } from '../helpers/i18n';
+import { byName } from '../helpers/person-name';
 import { currentUser } from '../repository/session';
 import { api } from './client';
 
@@ -39,7 +40,7 @@ export const matchContacts = async () => {
   const users = await lookUp(phones.slice(0, NUMBERS_READ));
   return phones
     .map((phone, index) => ({ phone, name: names.get(phone), user: users[index] }))
-    .sort((one, other) => !one.user - !other.user || one.name.localeCompare(other.name));
+    .sort((one, other) => !one.user - !other.user || byName(one, other));
 };
 
 /** `matchContacts` as a query. It waits for `ask()`, unless the permission has been given before. */

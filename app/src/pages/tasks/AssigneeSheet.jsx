@@ -9,6 +9,7 @@ import SearchField from '../../components/SearchField';
 import Sheet from '../../components/Sheet';
 import { useMembers } from '../../controllers/chat/groups';
 import { myself } from '../../controllers/tasks/tasks';
+import { byName } from '../../helpers/person-name';
 
 /** Picks a member, or null for anyone. The user can pick themselves even when the members cannot be loaded. */
 const AssigneeSheet = ({ chat, value, onChange, onClose }) => {
@@ -19,7 +20,7 @@ const AssigneeSheet = ({ chat, value, onChange, onClose }) => {
   const wanted = foldForSearch(search);
   const others = (members.data ?? [])
     .filter(({ id, name }) => id !== me.id && (!wanted || foldForSearch(name).includes(wanted)))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort(byName);
 
   const drawRow = (person, title = person.name) => (
     <Row

@@ -14,6 +14,7 @@ import { useOpenChat } from '../../../components/use-open-chat';
 import { useSheet } from '../../../components/use-sheet';
 import { leaveGroup, removeMember, setAdmin, useMembers } from '../../../controllers/chat/groups';
 import { toastError } from '../../../helpers/toast';
+import { byName } from '../../../helpers/person-name';
 import { useMe } from '../../../repository/session';
 import GroupTop from './GroupTop';
 
@@ -31,7 +32,7 @@ const GroupInfo = ({ chat }) => {
   const rank = ({ id, isAdmin }) => (id === myId ? 0 : 2 - isAdmin);
   const shown = members.data
     ?.filter(({ name }) => !search || foldForSearch(name).includes(foldForSearch(search)))
-    .sort((one, other) => rank(one) - rank(other) || one.name.localeCompare(other.name));
+    .sort((one, other) => rank(one) - rank(other) || byName(one, other));
 
   const remove = async ({ id, name }) => {
     const question = {
