@@ -17,6 +17,7 @@ const Text = ({
   color = INKS[variant],
   bold = HEADINGS.includes(variant),
   ownDirection,
+  maxFontSizeMultiplier = 1.6,
   style,
   ...props
 }) => {
@@ -24,7 +25,7 @@ const Text = ({
   const alignment = !ownDirection && !/\btext-(center|end)/.test(props.className) && AT_START;
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[TYPE[variant], bold ? FONTS.bold : FONTS.regular, { color: colors[color] ?? color }, alignment, style]}
       {...props}
     />

@@ -14,7 +14,13 @@ const Tile = ({ icon, label, badge, className = 'flex-1', ...press }) => (
       </View>
     </View>
     {/* Four tiles share a line, and larger letters would break their words in half. */}
-    <Text variant="meta" color="body" numberOfLines={3} maxFontSizeMultiplier={1} className="text-center">
+    <Text
+      variant="meta"
+      color="body"
+      numberOfLines={3}
+      maxFontSizeMultiplier={1}
+      className="-mx-1.5 max-w-[120%] self-stretch text-center"
+    >
       {label}
     </Text>
   </Touchable>

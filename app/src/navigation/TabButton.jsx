@@ -28,7 +28,7 @@ const TabButton = ({ icon, label, useBadge = useNoBadge, active, onPress }) => {
           <Badge count={count} />
         </View>
       </View>
-      <Text variant="meta" bold={active} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="meta" bold={active} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.05}>
         {t(label)}
       </Text>
     </Touchable>

@@ -102,7 +102,12 @@ test('text, stickers and GIFs have names, also when the id is unknown', async ()
     </>,
   );
   expect(screen.getByText(/Lunch\s+at 12:30:00/)).toBeOnTheScreen();
-  for (const name of ['Pot of jollof rice', 'Sticker: شكراً (thank you)', 'Sticker', 'GIF: grandmother says no']) {
+  for (const name of [
+    'Pot of jollof rice',
+    /^Sticker: \W*شكراً\W* \(thank you\)$/,
+    'Sticker',
+    'GIF: grandmother says no',
+  ]) {
     expect(screen.getByLabelText(name)).toBeOnTheScreen();
   }
 });

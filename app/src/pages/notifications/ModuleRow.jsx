@@ -23,6 +23,7 @@ const ModuleRow = ({ module, settings, onOpen, onSwitch }) => {
     <View className="flex-row items-center">
       <Row
         className="flex-1"
+        titleGrowth={1.1}
         start={<ModuleIcon module={module} dimmed={!enabled} />}
         title={name}
         subtitle={summarise(t, settings, module)}
@@ -34,7 +35,7 @@ const ModuleRow = ({ module, settings, onOpen, onSwitch }) => {
         role="switch"
         label={name}
         aria-checked={enabled}
-        className="justify-center self-stretch px-4"
+        className="justify-center self-stretch pe-4 ps-3"
         onPress={() => onSwitch(!enabled)}
       >
         <View aria-hidden pointerEvents="none">

@@ -21,12 +21,12 @@ export async function posterPage(stall, { t, language, url }) {
   const code = await QRCode.toString(url, { type: 'svg', errorCorrectionLevel: 'Q' });
   const body = markup`
     <main>
-      <h1 class="${stall.name.length > 36 && 'long'}">${stall.name}</h1>
+      <h1 dir="auto" class="${stall.name.length > 36 && 'long'}">${stall.name}</h1>
       <p>${t(`stallCategories.${stall.category}`)}</p>
       <div role="img" aria-label="${t('stallPage.code')}">${trusted(code)}</div>
       <h2>${t('stallPage.scan')}</h2>
       <p>${t('stallPage.scanHow')}</p>
-      <p class="link">${url}</p>
+      <p class="link" dir="ltr">${url}</p>
     </main>
     <button class="pill">${t('stallPage.print')}</button>
     <script>${trusted(POSTER_SCRIPT)}</script>`;

@@ -29,7 +29,7 @@ function productRow(product, { t, language }) {
   const pack = packLabel(product, t);
   return markup`<li>
     ${pictureUrl && markup`<img src="${thumbnailOf(pictureUrl)}" alt="" loading="lazy">`}
-    <span>${title}${pack && markup`<small>${pack}</small>`}</span>
+    <span><bdi>${title}</bdi>${pack && markup`<small>${pack}</small>`}</span>
     <b>${formatPrice(priceMinor, { currency, language })}</b>
   </li>`;
 }
@@ -47,7 +47,7 @@ function factsOf(stall, { t, language, now }) {
     <p><b class="${isOpen && 'ok'}">${t(isOpen ? 'stallPage.open' : 'stallPage.closed')}</b>
       ${hours && ` · ${hoursLabel(hours, t)}`}</p>
     <p>${line(stall.offersPickup && t('stallPage.pickup'), stall.offersDelivery && delivery)}</p>
-    ${stall.description && markup`<p>${stall.description}</p>`}`;
+    ${stall.description && markup`<p dir="auto">${stall.description}</p>`}`;
 }
 
 function previewTags(stall, products, { t, language, origin, url }, cover) {
@@ -80,7 +80,7 @@ export function stallPage({ stall, products, total }, reader) {
     const body = markup`
       <img class="cover" src="${cover}" alt="">
       <main>
-        <h1>${stall.name}</h1>
+        <h1><bdi>${stall.name}</bdi></h1>
         ${facts}
         <h2>${total > 0 ? heading : t('stallPage.nothingYet')}</h2>
         <ul>${rows}</ul>
