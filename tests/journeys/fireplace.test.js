@@ -67,8 +67,10 @@ test('an uploaded video plays, and on cellular waits for a tap and plays the low
   await viewer.shot('fireplace-player');
   await viewer.tap('Quality');
   await viewer.page.getByText('Standard', { exact: true }).click();
-  await plays(viewer, 'standard');
-  assert.ok((await playback(viewer)).currentTime >= 15, 'It goes on from the same place');
+  await viewer.page.locator('video[src$="standard.mp4"]').waitFor();
+  const { currentTime } = await playback(viewer);
+  assert.ok(currentTime >= 15, 'It goes on from the same place');
+  await plays(viewer, 'standard', currentTime);
 
   await viewer.page.evaluate(() => {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });

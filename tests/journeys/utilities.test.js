@@ -148,10 +148,11 @@ async function tryTheWalls(address) {
 }
 
 test('a utility reaches neither the network nor the app’s storage', async (t) => {
-  let connections = 0;
+  let [connections, requests] = [0, 0];
   const listener = createServer((request, response) => response.end()).on('connection', () => (connections += 1));
+  listener.on('request', () => (requests += 1));
   await once(listener.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => listener.close());
+  t.after(() => listener.close().closeAllConnections());
   const address = `http://127.0.0.1:${listener.address().port}/`;
   await importZip(
     server,
@@ -162,8 +163,12 @@ test('a utility reaches neither the network nor the app’s storage', async (t) 
   // The browser reports a request that it then blocks, so here the listener is the judge.
   phone.page.context().removeAllListeners('request');
   const inside = await openUtility(phone, 'Walls');
+  await inside.getByText('Allowed: []').waitFor();
+  assert.equal(connections, 0);
+
+  // Chromium opens a connection ahead of any navigation, even one that it then refuses.
   const refused = phone.page.waitForEvent('console', (message) => message.text().includes('frame-src'));
   await press(inside, 'Allowed: []');
   await refused;
-  assert.equal(connections, 0);
+  assert.equal(requests, 0);
 });

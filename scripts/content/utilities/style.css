@@ -215,6 +215,7 @@ select {
   background: none;
 }
 .thing img {
+  width: 100%;
   display: block;
 }
 .thing b {
@@ -249,9 +250,9 @@ select {
   overflow-wrap: anywhere;
 }
 .big mark {
-  background: none;
+  border-radius: 8px;
+  background: var(--leaf);
   color: var(--good);
-  text-decoration: underline;
 }
 .answers,
 .pieces {

@@ -33,7 +33,7 @@ const VideoCard = ({ video, openSheet }) => {
           className="aspect-video rounded-card"
         >
           {Boolean(cost) && (
-            <View className="absolute bottom-2 end-2 rounded-full bg-black/70 px-2 py-0.5">
+            <View className="absolute end-2 top-2 rounded-full bg-black/70 px-2 py-0.5">
               <Text variant="meta" bold color="white">
                 {cost}
               </Text>

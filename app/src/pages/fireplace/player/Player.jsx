@@ -4,7 +4,10 @@ import { useEffect, useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 import { useLatest } from '../../../components/use-latest';
 import { callOwnsSound, onCallTakingSound } from '../../../helpers/sound-owner';
+import { limitVideoCache } from '../../../helpers/video-cache';
 import { pauseVoice } from '../../../helpers/voice-player';
+
+limitVideoCache();
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' };
 
@@ -31,17 +34,26 @@ const Player = ({ uri, place, onError }) => {
   );
 
   useEffect(() => {
-    const pause = () => player.pause();
+    let startsWhenReady = place.current.isPlaying && navigation.isFocused() && !callOwnsSound();
+    const pause = () => {
+      startsWhenReady = false;
+      player.pause();
+    };
+    // A browser throws if a video is paused between being told to play and being able to.
+    const onStatus = ({ status }) => {
+      if (status === 'error') fail();
+      if (status !== 'readyToPlay' || !startsWhenReady) return;
+      startsWhenReady = false;
+      pauseVoice();
+      player.play();
+    };
     const subscriptions = [
-      player.addListener('statusChange', ({ status }) => status === 'error' && fail()),
+      player.addListener('statusChange', onStatus),
       AppState.addEventListener('change', (state) => state === 'background' && pause()),
     ];
     const stops = [navigation.addListener('blur', pause), onCallTakingSound(pause)];
     player.currentTime = place.current.seconds;
-    if (place.current.isPlaying && navigation.isFocused() && !callOwnsSound()) {
-      pauseVoice();
-      player.play();
-    }
+    onStatus(player);
     return () => {
       subscriptions.forEach((subscription) => subscription.remove());
       stops.forEach((stop) => stop());

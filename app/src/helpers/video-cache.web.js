@@ -1,0 +1,2 @@
+/** The browser keeps its own cache. */
+export const limitVideoCache = () => {};
