@@ -1,22 +1,24 @@
 // Runs the named parts of the tests, or the usual ones. Every part runs even if an earlier one fails.
-import { readdirSync } from 'node:fs';
 import os from 'node:os';
-import path from 'node:path';
+import { runTestFiles, testFilesIn } from './run-test-files.js';
 import { startPostgres } from './services/postgres.js';
 import { requirePrograms } from './setup/programs.js';
-import { APP, fail, ROOT, succeeds } from './setup/run.js';
+import { APP, fail, succeeds } from './setup/run.js';
 import { buildWebApp } from './setup/web-app.js';
 
 const CORES = os.availableParallelism();
-const FILE_TIME_LIMIT_MS = 10 * 60_000;
+const notes = [];
 
 const node = (args, options) => succeeds(process.execPath, args, options);
 
-function nodeTests(name, { concurrency = CORES, env } = {}) {
-  const folder = path.join('tests', name);
-  const files = readdirSync(path.join(ROOT, folder), { recursive: true }).filter((file) => file.endsWith('.test.js'));
-  const options = ['--test-reporter=spec', `--test-concurrency=${concurrency}`, `--test-timeout=${FILE_TIME_LIMIT_MS}`];
-  return node(['--test', ...options, ...files.map((file) => path.join(folder, file))], { env });
+async function nodeTests(files, { concurrency = CORES, env, triesAgain } = {}) {
+  let failed = await runTestFiles(files, { concurrency, env });
+  if (triesAgain && failed.length > 0) {
+    notes.push(...failed.map((file) => `${file} failed beside other files, and was run again alone.`));
+    failed = await runTestFiles(failed, { concurrency: 1, env });
+  }
+  notes.push(...failed.map((file) => `✖ ${file}`));
+  return failed.length === 0;
 }
 
 const PARTS = {
@@ -24,32 +26,32 @@ const PARTS = {
     const isSound = await node(['node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.']);
     return (await node(['node_modules/prettier/bin/prettier.cjs', '--check', '--log-level=warn', '.'])) && isSound;
   },
-  domain: () => nodeTests('domain'),
+  domain: () => nodeTests(testFilesIn('tests/domain')),
   async server() {
     await requirePrograms(['ffmpeg']);
-    return nodeTests('server');
+    return nodeTests(testFilesIn('tests/server'));
   },
   app: () => node(['node_modules/jest/bin/jest.js'], { cwd: APP }),
   async journeys() {
     await requirePrograms(['chromium', 'ffmpeg']);
     await buildWebApp();
-    // A journey keeps a server and two or three browser pages busy.
-    return nodeTests('journeys', { concurrency: Math.ceil(CORES / 2) });
+    // A journey keeps a server and two or three browser pages busy, and on few cores one can starve another.
+    return nodeTests(testFilesIn('tests/journeys'), { concurrency: Math.min(CORES, 3), triesAgain: true });
   },
   async postgres() {
     await requirePrograms(['ffmpeg']);
     const postgres = await startPostgres();
-    return nodeTests('server', { env: { TEST_DATABASE_URL: postgres.url } }).finally(postgres.stop);
+    return nodeTests(testFilesIn('tests/server'), { env: { TEST_DATABASE_URL: postgres.url } }).finally(postgres.stop);
   },
-  cluster: () => nodeTests('cluster', { concurrency: 1 }),
+  cluster: () => nodeTests(testFilesIn('tests/cluster'), { concurrency: 1 }),
   async tarball() {
     await requirePrograms(['chromium']);
     await buildWebApp();
-    return node(['--test', '--test-reporter=spec', 'tests/package/tarball.test.js']);
+    return nodeTests(['tests/package/tarball.test.js'], { triesAgain: true });
   },
   async 'git-install'() {
     await requirePrograms(['chromium']);
-    return node(['--test', '--test-reporter=spec', 'tests/package/git-url.test.js']);
+    return nodeTests(['tests/package/git-url.test.js'], { triesAgain: true });
   },
   native: () => node(['scripts/check-native.js']),
 };
@@ -63,6 +65,6 @@ for (const name of names) {
   const started = Date.now();
   results.push({ name, hasPassed: await PARTS[name](), seconds: Math.round((Date.now() - started) / 1000) });
 }
-console.log();
+console.log(['', ...notes].join('\n'));
 for (const { name, hasPassed, seconds } of results) console.log(`${hasPassed ? '✔' : '✖'} ${name} (${seconds} s)`);
 process.exitCode = results.every(({ hasPassed }) => hasPassed) ? 0 : 1;

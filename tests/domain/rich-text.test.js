@@ -15,13 +15,20 @@ test('links are found without the punctuation around them, and only web links ar
 });
 
 test('stars make words bold, but not sums', () => {
-  assert.deepEqual(splitRichText('Only *80 bob* today'), [{ text: 'Only ' }, { text: '80 bob', isBold: true }, { text: ' today' }]);
+  assert.deepEqual(splitRichText('Only *80 bob* today'), [
+    { text: 'Only ' },
+    { text: '80 bob', isBold: true },
+    { text: ' today' },
+  ]);
   for (const sum of ['3*50*2', '3 * 50 * 2', '*144#']) assert.deepEqual(splitRichText(sum), [{ text: sum }]);
 });
 
 test('a mention is the longest name that fits, whatever signs it holds', () => {
   const mentions = splitRichText('@Awa Diop and @Awa, not @Khady; @Ali (Jr.)', ['Awa', 'Awa Diop', 'Ali (Jr.)']);
-  assert.deepEqual(mentions.filter(({ isMention }) => isMention).map(({ text }) => text), ['@Awa Diop', '@Awa', '@Ali (Jr.)']);
+  assert.deepEqual(
+    mentions.filter(({ isMention }) => isMention).map(({ text }) => text),
+    ['@Awa Diop', '@Awa', '@Ali (Jr.)'],
+  );
 });
 
 test('splitting loses nothing but the stars of bold words', () => {

@@ -9,5 +9,8 @@ export const mayReadContacts = async () => (await getPermissionsAsync()).granted
 export const readContacts = async () => {
   if (!(await requestPermissionsAsync()).granted) return null;
   const contacts = await Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES]);
-  return contacts.map(({ fullName, phones }) => ({ name: fullName, numbers: (phones ?? []).map(({ number }) => number) }));
+  return contacts.map(({ fullName, phones }) => ({
+    name: fullName,
+    numbers: (phones ?? []).map(({ number }) => number),
+  }));
 };
