@@ -76,7 +76,7 @@ test('three reports hide a video, and a moderator can still watch and restore it
 
   const moderator = await server.signInModerator();
   const item = (await moderator.get('/moderation/queue')).items.find(({ targetId }) => targetId === video.id);
-  assert.equal(await statusOf(moderator, item.preview.videoUrl), 200);
+  assert.equal(await statusOf(moderator, video.url), 200);
   await moderator.post(`/moderation/queue/${item.id}/reject`, {});
   assert.equal((await reporters[0].get(`/videos/${video.id}`)).status, 'visible');
 });

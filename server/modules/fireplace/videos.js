@@ -82,7 +82,7 @@ export const reportedVideo = {
     const video = await findVideo(ctx, viewer, id);
     if (!video?.renditions.low) return undefined;
     const { title, channelName: text, thumbUrl: imageUrl } = video;
-    const preview = { title, text, imageUrl, videoUrl: renditionUrl(id, 'low'), link: videoLink(id) };
+    const preview = { title, text, imageUrl, link: videoLink(id) };
     return { authorId: video.uploaderId, preview };
   },
 

@@ -14,7 +14,7 @@ const THINGS = [
 export default {
   version: '1.0.0',
   icon: 'abacus',
-  pictures: [...THINGS, 'balance-scale', 'basket', 'monkey', 'paw-prints', 'egg'],
+  pictures: [...THINGS, 'balance-scale', 'basket', 'monkey', 'bug', 'egg'],
   data: THINGS,
   title: ['Counting and sums', 'Compter et calculer', 'Kuhesabu na hesabu', 'Contar e fazer contas', 'العدّ والحساب'],
   description: ['Six picture games, from counting to times tables. Ages 4 to 9.', 'Six jeux en images, du comptage aux tables. De 4 à 9 ans.', 'Michezo sita ya picha, kuanzia kuhesabu hadi kuzidisha. Miaka 4 hadi 9.', 'Seis jogos com imagens, da contagem à tabuada. Dos 4 aos 9 anos.', 'ست ألعاب مصوّرة، من العدّ إلى الضرب. من 4 إلى 9 سنوات.'],

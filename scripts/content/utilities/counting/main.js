@@ -94,7 +94,7 @@ start(() =>
     gameTile('compare', 'balance-scale', compare),
     gameTile('add', 'basket', add),
     gameTile('subtract', 'monkey', subtract),
-    gameTile('sequence', 'paw-prints', sequence),
+    gameTile('sequence', 'bug', sequence),
     gameTile('multiply', 'egg', multiply),
   ]),
 );
