@@ -27,9 +27,12 @@ await write(
 );
 await write(
   'helpers/catalogues/dates.js',
-  LANGUAGE_CODES.filter(hasDates)
-    .map((code) => `import 'moment/locale/${code}';`)
-    .join('\n'),
+  `// The web build's tree shaking would drop a file that held only imports.
+  export const defineDates = () => {
+    ${LANGUAGE_CODES.filter(hasDates)
+      .map((code) => `require('moment/locale/${code}');`)
+      .join('\n')}
+  };`,
 );
 await write(
   'components/picker/emoji-lists.js',

@@ -52,7 +52,7 @@ test('in Arabic, a due date travels in Western digits, and ١٥٠ is a price of 
   await phone.fill(ar('tasks.add'), 'دفع الإيجار');
   await phone.tap(ar('tasks.date'));
   await phone.tap(ar('common.nextMonth'));
-  await phone.tap(/^5 /);
+  await phone.tap(/^5 \p{Script=Arabic}+ 20\d\d$/u);
   const sent = phone.page.waitForRequest((request) => request.postData()?.includes('dueDate'));
   await phone.tap(ar('tasks.addButton'));
   assert.match((await sent).postDataJSON().dueDate, /^20\d\d-\d\d-05$/);

@@ -2,9 +2,10 @@ import moment from 'moment';
 import { roundDistance } from '../../../domain/geo.js';
 import { DEFAULT_LANGUAGE, writingOf } from '../../../domain/languages.js';
 import { formatPrice } from '../../../domain/money.js';
-import './catalogues/dates';
+import { defineDates } from './catalogues/dates';
 import { currentLanguage, onLanguageChange, t } from './i18n';
 
+defineDates();
 // Dates use the digits that prices do, and the only ones that the Maghreb reads.
 moment.updateLocale('ar', { postformat: (text) => text });
 // Moment's own are J1 to J5.
