@@ -30,6 +30,12 @@ async function allPages(user, path, cursor) {
   return next ? [...items, ...(await allPages(user, path, next))] : items;
 }
 
+test('within a stall, goods that bear the name come before those that are only also called so', async () => {
+  const { seller } = await openStall('GA', { titles: ['Plantain', 'Sweet bananas'] });
+  // The second time, the server knows that the word is a rare one.
+  for (let time = 0; time < 2; time++) assert.deepEqual(await found(seller, 'banana'), ['Sweet bananas', 'Plantain']);
+});
+
 test('stalls come by rating, then count, then distance, and page without gaps', async () => {
   await openStall('TZ', { name: 'New', lng: 30.001 });
   await openStall('TZ', { name: 'Far', stars: [9, 2], lng: 31 });
