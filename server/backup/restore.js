@@ -53,7 +53,10 @@ async function requireEmpty(pool) {
 }
 
 async function loadTable(client, table, columnNames, content) {
-  const values = table.columns.map(({ name, type }) => `(line->>${columnNames.indexOf(name)})::${type}`).join(', ');
+  if (table.columns.map(({ name }) => name).join() !== columnNames.join()) {
+    throw new StartupError(`The backup's table ${table.name} has other columns than its migrations give it.`);
+  }
+  const values = table.columns.map(({ type }, index) => `(line->>${index})::${type}`).join(', ');
   const insert = `INSERT INTO ${quoted(table.name)} (${columnList(table)}) OVERRIDING SYSTEM VALUE
     SELECT ${values} FROM jsonb_array_elements($1) AS line`;
   let batch = '';
