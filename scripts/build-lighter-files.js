@@ -7,7 +7,7 @@ import { codeOf, cutFont, ICON_FONT, iconsInUse, INTER, SLICES } from './cut-fon
 import { APP, ROOT } from './setup/run.js';
 
 const OUTPUT = path.join(APP, 'lighter');
-const DATA_FOLDERS = ['content/emoji', 'content/map', 'content/places'];
+const DATA_FOLDERS = ['content/emoji', 'content/map', 'content/places', 'locales'];
 
 const copies = {};
 
