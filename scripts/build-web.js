@@ -5,6 +5,7 @@ import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { buildFonts } from './web/fonts.js';
+import { preloadScript } from './web/preloads.js';
 import { buildServiceWorker } from './web/service-worker.js';
 
 const APP = path.join(import.meta.dirname, '../app');
@@ -32,7 +33,7 @@ const finishPage = async () => {
     .replace(/(href|src)="\/(?!app\/)/g, '$1="/app/')
     // See app/src/helpers/lazy-import.web.js.
     .replace(/<script src="([^"]*__common-[^"]*)"[^>]*><\/script>/, '<meta name="shared-chunk" content="$1" />');
-  await writeFile(page, html);
+  await writeFile(page, html.replace('</body>', `${await preloadScript(STAGING)}</body>`));
 };
 
 const precompress = async () => {

@@ -15,6 +15,7 @@ import { expireSession, onSession, restoreSession } from './session';
 import { socket } from './socket';
 
 let starting;
+let keepingOffline;
 
 /** On the web they may fail to arrive, so this runs again with each return of the connection. */
 const loadLaterModules = () =>
@@ -50,12 +51,13 @@ const start = async () => {
   onUnauthorized(expireSession);
   socket.on('unauthorized', expireSession);
   onSession(followChanges);
+  // Signing in needs a network anyway, so a first visit is spared the service worker.
+  onSession(() => void (keepingOffline ??= keepAppOffline(offerUpdate)));
   useConnection.subscribe((now, before) => now.online && !before.online && onBackOnline());
   watchSavedSession(restoreSession);
   await loadDeviceSettings();
   await restoreSession();
   revokeEndedSessions();
-  keepAppOffline(offerUpdate);
   pruneMedia();
   if (useSession.getState().status === 'signedIn') await loadLaterModules();
 };
