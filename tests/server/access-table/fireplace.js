@@ -28,7 +28,7 @@ export default {
     'GET /videos/:id/standard.mp4': [ANYONE, on(video)],
     'GET /videos/:id/standard.mp4 (hidden)': [orModerator(OWNER), on(hiddenVideo), { nobody: 404 }],
     // It still has its metadata, such as where it was filmed.
-    'GET /media/:id (a video as it was uploaded)': [NO_ONE, on(filmUpload)],
+    'GET /media/:id (a video as it was uploaded)': [NO_ONE, on(filmUpload), { blocked: 404 }],
     'GET /videos': [SIGNED_IN],
     'GET /videos (hidden)': [NO_ONE, listing(hiddenVideo, { scope: 'all' })],
     'POST /videos': [
