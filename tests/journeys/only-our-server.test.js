@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PEOPLE } from '../../server/demo/people.js';
+import { assertStrictHeaders } from '../support/page-headers.js';
 import { startJourneys } from './support/index.js';
 
 const { server, open } = await startJourneys({ samples: true });
@@ -36,3 +37,6 @@ test('A3: starting the app and using every tab contacts only our server', async 
   );
   assert.deepEqual(new Set(remote.map((url) => new URL(url).host)), new Set([new URL(server.url).host]));
 });
+
+test('the app’s page carries security headers and a strict content policy', async () =>
+  assertStrictHeaders(await server.visitor.request('GET', '/app/')));
