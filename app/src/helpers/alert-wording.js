@@ -3,13 +3,14 @@ import { t } from './i18n';
 
 const MINOR = 'Minor';
 
-const withPrices = (params) => {
+/** A parameter `totalMinor`, with `currency`, also gives `total`. */
+export const withPrices = (params) => {
   const amounts = Object.keys(params).filter((name) => params.currency && name.endsWith(MINOR));
   const prices = amounts.map((name) => [name.slice(0, -MINOR.length), formatMoney(params[name], params.currency)]);
   return { ...Object.fromEntries(prices), ...params };
 };
 
-/** The title and body of an alert from the server. A parameter `totalMinor`, with `currency`, also gives `total`. */
+/** The title and body of an alert from the server. */
 export const wordAlert = ({ module, code, params }) => {
   const moduleName = t(`notifications.modules.${module}`);
   // Parameters go under `replace`, so that one named like an i18next option is only ever text.

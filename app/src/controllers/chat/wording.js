@@ -1,4 +1,5 @@
 import { plainEmojiText } from '../../../../domain/expressions.js';
+import { withPrices } from '../../helpers/alert-wording';
 import { errorText, t } from '../../helpers/i18n';
 import { describeCall } from '../calls/wording';
 
@@ -13,7 +14,8 @@ const namesOf = ({ userNames = [], userCount = 0 }) => {
 };
 
 // Parameters go under `replace`, so that one named like an i18next option is only ever text.
-const worded = (key, fallback, params) => t([key, fallback], { count: params?.count, replace: { ...params } });
+const worded = (key, fallback, params) =>
+  t([key, fallback], { count: params?.count, replace: withPrices({ ...params }) });
 
 /** One line of plain text for any message, for previews, quotes, alerts and system lines. */
 export const messageText = (message) => {
