@@ -31,7 +31,7 @@ const PARTS = {
     await requirePrograms(['ffmpeg']);
     return nodeTests(testFilesIn('tests/server'));
   },
-  app: () => node(['node_modules/jest/bin/jest.js'], { cwd: APP }),
+  app: () => node(['node_modules/jest/bin/jest.js', `--maxWorkers=${CORES}`], { cwd: APP }),
   async journeys() {
     await requirePrograms(['chromium', 'ffmpeg']);
     await buildWebApp();
